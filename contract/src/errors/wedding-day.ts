@@ -1,0 +1,1 @@
+export const weddingDayErrors = {} as const;
