@@ -1,0 +1,31 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { SECOND } from '../lib/clock';
+import type { Database, Tables } from './database';
+
+export function openPostgres(connectionString: string): Database {
+  // Times, counts and sums all fit a JavaScript number, but pg returns them as strings.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10 * SECOND });
+  // A lost connection fails its query and leaves the pool. Unheard, its error event would end the process.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  const engine = 'postgres' as const;
+  const db = Object.assign(new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }), { engine });
+
+  return {
+    read: db,
+    async write(work) {
+      const effects: (() => void)[] = [];
+      const afterCommit = (effect: () => void) => void effects.push(effect);
+      const result = await db.transaction().execute((tx) => work(Object.assign(tx, { engine, afterCommit })));
+      for (const effect of effects) effect();
+      return result;
+    },
+    close: () => db.destroy(),
+  };
+}

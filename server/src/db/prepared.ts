@@ -1,0 +1,23 @@
+import type { Compilable, CompiledQuery } from 'kysely';
+import type { Db } from './database';
+
+class Placeholder {
+  constructor(readonly name: string | symbol) {}
+}
+
+/**
+ * A query for a hot path, built and compiled once. `build` gets placeholders in place of values,
+ * so it may only pass them on as parameters, never look at them.
+ */
+export function prepared<Values extends object, Row>(build: (db: Db, values: Values) => Compilable<Row>) {
+  const placeholders = new Proxy({} as Values, { get: (_target, name) => new Placeholder(name) });
+  const compiled: Partial<Record<Db['engine'], CompiledQuery<Row>>> = {};
+
+  return async (db: Db, values: Values): Promise<Row[]> => {
+    const query = (compiled[db.engine] ??= build(db, placeholders).compile());
+    const parameters = query.parameters.map((parameter) =>
+      parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
+    );
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}

@@ -1,0 +1,26 @@
+import type { Feature } from '../context';
+import { authRoutes } from './auth/routes';
+import { eventRoutes } from './events/routes';
+import { guestImportRoutes } from './guest-import/routes';
+import { guestRoutes } from './guests/routes';
+import { inviteRoutes } from './invites/routes';
+import { liveRoutes } from './live/routes';
+import { momentsFeatures } from './moments';
+import { upkeep } from './upkeep';
+import { webRoutes } from './web/routes';
+import { weddingDayFeatures } from './wedding-day';
+import { weddingRoutes } from './weddings/routes';
+
+export const features: Feature[] = [
+  upkeep,
+  authRoutes,
+  weddingRoutes,
+  eventRoutes,
+  guestRoutes,
+  guestImportRoutes,
+  inviteRoutes,
+  liveRoutes,
+  weddingDayFeatures,
+  momentsFeatures,
+  webRoutes,
+];

@@ -1,0 +1,25 @@
+import type { MealChoice, Wedding } from '@wedding/contract/schemas/weddings';
+import type { Context } from '../../context';
+import type { WeddingRow } from '../../db/tables/core';
+import { timeZoneLabel, toVenueTime } from '../../lib/venue-time';
+import { isLoopback } from '../../settings';
+
+export const titleOf = ({ ownTitle, partnerA, partnerB }: WeddingRow): string =>
+  ownTitle || `${partnerA} & ${partnerB}`;
+
+export const mealChoicesOf = (wedding: WeddingRow) => JSON.parse(wedding.mealChoices) as MealChoice[];
+
+/** The same for hosts and guests: its only phone is the contact that the hosts chose to publish. */
+export function toWedding({ publicUrl }: Context, row: WeddingRow): Wedding {
+  const { slug, revision, ownTitle, ...shown } = row;
+  return {
+    ...shown,
+    title: titleOf(row),
+    hasOwnTitle: ownTitle !== '',
+    timeZoneLabel: timeZoneLabel(row.timeZone, row.startDate),
+    moderationOn: row.moderationOn === 1,
+    mealChoices: mealChoicesOf(row),
+    linksReachable: !isLoopback(new URL(publicUrl).hostname),
+    createdAt: toVenueTime(row.createdAt, row.timeZone),
+  };
+}

@@ -1,0 +1,5 @@
+export * from './client';
+export * from './people';
+export * from './server';
+export * from './socket';
+export * from './storage';
