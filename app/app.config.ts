@@ -1,0 +1,76 @@
+import { existsSync } from 'node:fs';
+import type { ExpoConfig } from 'expo/config';
+
+const appId = process.env.APP_ID ?? 'app.weddingcompanion';
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+const linkHost = serverUrl?.startsWith('https://') ? new URL(serverUrl).host : undefined;
+const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+const ifPresent = (file: string) => (existsSync(file) ? file : undefined);
+const firebaseAndroid = ifPresent('./google-services.json');
+const firebaseIos = ifPresent('./GoogleService-Info.plist');
+const hasFirebase = Boolean(firebaseAndroid && firebaseIos);
+
+const cameraPermission = 'The camera scans invite and check-in codes, and takes photos for Moments.';
+const microphonePermission = 'The microphone records the sound of videos that you take for Moments.';
+
+const config: ExpoConfig = {
+  name: 'Wedding Companion',
+  slug: 'wedding-companion',
+  scheme: 'weddingcompanion',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    googleServicesFile: firebaseIos,
+    infoPlist: { LSApplicationQueriesSchemes: ['whatsapp'], CFBundleLocalizations: ['en', 'hi'] },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      backgroundImage: './assets/icon-background.png',
+    },
+    googleServicesFile: firebaseAndroid,
+    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost, pathPrefix: '/i/' }],
+          },
+        ]
+      : [],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  extra: { hasMapsKey: Boolean(mapsKey), hasFirebase },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    'expo-notifications',
+    'expo-secure-store',
+    'expo-video',
+    'react-native-compressor',
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: '#FAF4F2' }],
+    ['expo-camera', { cameraPermission, microphonePermission }],
+    ['expo-contacts', { contactsPermission: 'Contacts that you pick are added to your guest list.' }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        microphonePermission,
+        photosPermission: 'Photos and videos that you pick are shared with the wedding.',
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+    ['react-native-share', { ios: ['whatsapp'], android: ['com.whatsapp', 'com.whatsapp.w4b'] }],
+    ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+  ],
+};
+
+export default config;

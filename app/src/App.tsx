@@ -1,0 +1,59 @@
+import './theme/global.css';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useLiveUpdates } from './api/live';
+import { QueryScope } from './api/QueryScope';
+import { OpeningInvite } from './components/entry/OpeningInvite';
+import { CrashBoundary } from './components/layout/CrashBoundary';
+import { FeedbackHost } from './components/layout/FeedbackHost';
+import { useLeaveLostWedding } from './hooks/useLeaveLostWedding';
+import { usePushNotifications } from './hooks/usePushNotifications';
+import { useUploadRunner } from './hooks/useUploadRunner';
+import { startTranslations } from './i18n';
+import { SessionStack } from './navigation/SessionStack';
+import { watchInviteLinks } from './services/inviteLinks';
+import { startPlatform } from './services/startPlatform';
+import { openInvite, useInviteLink } from './store/inviteLink';
+import { useIdentity } from './store/session';
+import { paperTheme } from './theme/libraryThemes';
+
+const started = Promise.allSettled([startPlatform(), startTranslations(), watchInviteLinks(openInvite)]);
+
+/** What runs for the signed-in identity, whichever screen is open. */
+function BackgroundWork() {
+  useLiveUpdates();
+  useLeaveLostWedding();
+  usePushNotifications();
+  useUploadRunner();
+  return null;
+}
+
+function CurrentIdentity() {
+  const identity = useIdentity();
+  if (useInviteLink((link) => link.opening)) return <OpeningInvite />;
+  return (
+    <QueryScope key={identity} identity={identity}>
+      <PaperProvider theme={paperTheme}>
+        <SessionStack />
+        {identity && <BackgroundWork />}
+      </PaperProvider>
+    </QueryScope>
+  );
+}
+
+export function App() {
+  const [ready, setReady] = useState(false);
+  useEffect(() => void started.then(() => setReady(true)), []);
+  if (!ready) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      <CrashBoundary>
+        <CurrentIdentity />
+      </CrashBoundary>
+      <FeedbackHost />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export function DepartureNotices() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LatestAnnouncement() {
+  return null;
+}

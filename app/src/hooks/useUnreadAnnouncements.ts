@@ -1,0 +1,3 @@
+export function useUnreadAnnouncements(): number {
+  return 0;
+}

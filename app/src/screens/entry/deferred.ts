@@ -1,0 +1,1 @@
+export { HostSignInScreen } from './HostSignInScreen';

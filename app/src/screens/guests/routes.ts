@@ -1,0 +1,14 @@
+import { deferred } from '../../navigation/deferred';
+import type { RouteTable } from '../../navigation/types';
+
+export type GuestsParams = {
+  GuestDetail: { guestId: string };
+  GuestEditor: { guestId?: string } | undefined;
+  EventGuests: { eventId: string };
+};
+
+export const guestsRoutes: RouteTable<GuestsParams> = {
+  GuestDetail: { for: 'host', path: 'guest/:guestId', screen: deferred('GuestDetailScreen') },
+  GuestEditor: { for: 'host', path: 'edit-guest', screen: deferred('GuestEditorScreen') },
+  EventGuests: { for: 'host', path: 'event-guests/:eventId', screen: deferred('EventGuestsScreen') },
+};

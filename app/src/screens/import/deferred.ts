@@ -1,0 +1,2 @@
+export { ImportGuestsScreen } from './ImportGuestsScreen';
+export { ExportGuestsScreen } from './ExportGuestsScreen';

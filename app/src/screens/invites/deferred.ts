@@ -1,0 +1,3 @@
+export { SendInviteScreen } from './SendInviteScreen';
+export { SendQueueScreen } from './SendQueueScreen';
+export { CardDesignScreen } from './CardDesignScreen';

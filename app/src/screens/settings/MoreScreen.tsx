@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useHostedWedding } from '../../api/wedding';
+import { Screen } from '../../components/layout/Screen';
+import { LanguageChoice } from '../../components/settings/LanguageChoice';
+import { SignOutRow } from '../../components/settings/SignOutRow';
+import { Row, RowGroup, SectionTitle } from '../../components/ui/Rows';
+import { switchRole, useSession } from '../../store/session';
+
+const sections = [
+  {
+    title: 'wedding',
+    rows: [
+      ['WeddingDetails', 'heart-outline'],
+      ['CardDesign', 'color-palette-outline'],
+      ['ExportGuests', 'download-outline'],
+      ['CoHosts', 'people-outline'],
+    ],
+  },
+  {
+    title: 'celebration',
+    rows: [
+      ['Announce', 'megaphone-outline'],
+      ['HostMoments', 'images-outline'],
+      ['Moderation', 'shield-checkmark-outline'],
+      ['CirclesAdmin', 'people-circle-outline'],
+      ['SongQueue', 'musical-notes-outline'],
+      ['Lineup', 'list-outline'],
+      ['WishesInbox', 'mail-open-outline'],
+    ],
+  },
+] as const;
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const isAlsoGuest = useSession(({ guest }) => guest !== null);
+  return (
+    <Screen title={t('tabs.More')} subtitle={useHostedWedding().data?.title}>
+      {sections.flatMap(({ title, rows }) => [
+        <SectionTitle key={title}>{t(`more.${title}`)}</SectionTitle>,
+        <RowGroup key={`${title} rows`}>
+          {rows.map(([route, icon]) => (
+            <Row
+              key={route}
+              icon={icon}
+              title={t(`more.${route}`)}
+              description={t(`more.${route}Hint`)}
+              onPress={() => navigate(route)}
+            />
+          ))}
+        </RowGroup>,
+      ])}
+      <SectionTitle>{t('tabs.Settings')}</SectionTitle>
+      <LanguageChoice />
+      <RowGroup>
+        <Row
+          icon="swap-horizontal-outline"
+          title={t('more.Weddings')}
+          description={t('more.WeddingsHint')}
+          onPress={() => navigate('Weddings')}
+        />
+        <Row
+          icon="key-outline"
+          title={t(isAlsoGuest ? 'more.switchToGuest' : 'entry.haveCode')}
+          onPress={() => (isAlsoGuest ? switchRole('guest') : navigate('EnterCode'))}
+        />
+        <SignOutRow
+          label={t('more.signOut')}
+          question={t('more.signOutQuestion')}
+          consequence={t('more.signOutConsequence')}
+        />
+        <Row destructive icon="trash-outline" title={t('settings.deleteData')} onPress={() => navigate('DeleteData')} />
+      </RowGroup>
+    </Screen>
+  );
+}

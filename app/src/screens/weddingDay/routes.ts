@@ -1,0 +1,18 @@
+import { deferred } from '../../navigation/deferred';
+import type { RouteTable } from '../../navigation/types';
+
+export type WeddingDayParams = {
+  ScanInvite: undefined;
+  SongRequest: undefined;
+  SongQueue: undefined;
+  Lineup: { eventId?: string } | undefined;
+  CoHosts: undefined;
+};
+
+export const weddingDayRoutes: RouteTable<WeddingDayParams> = {
+  ScanInvite: { for: 'anyone', path: 'scan-invite', screen: deferred('ScanInviteScreen') },
+  SongRequest: { for: 'guest', path: 'songs', screen: deferred('SongRequestScreen') },
+  SongQueue: { for: 'host', path: 'song-queue', screen: deferred('SongQueueScreen') },
+  Lineup: { for: 'host', path: 'lineup', screen: deferred('LineupScreen') },
+  CoHosts: { for: 'host', path: 'co-hosts', screen: deferred('CoHostsScreen') },
+};

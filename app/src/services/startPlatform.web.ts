@@ -1,0 +1,19 @@
+// Saving the app for offline use downloads all of it, so that waits until the first screen has had the network.
+const saveForOfflineAfterMs = 1500;
+
+/** The page declares the fonts, and TanStack Query follows the browser's focus and network by itself. */
+export function startPlatform(): Promise<void> {
+  // Service workers exist only under HTTPS and on localhost.
+  if ('serviceWorker' in navigator) {
+    setTimeout(
+      () => void navigator.serviceWorker.register('/service-worker.js').catch(() => undefined),
+      saveForOfflineAfterMs,
+    );
+  }
+  return Promise.resolve();
+}
+
+/** Tells screen readers which language to speak. */
+export function showLanguage(language: string): void {
+  document.documentElement.lang = language;
+}
