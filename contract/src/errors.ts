@@ -1,10 +1,17 @@
 import { coreErrors } from './errors/core';
 import { importErrors } from './errors/import';
+import { inviteErrors } from './errors/invites';
 import { momentsErrors } from './errors/moments';
 import { weddingDayErrors } from './errors/wedding-day';
 
 /** Each error code with its HTTP status and English message. */
-export const errorCatalogue = { ...coreErrors, ...importErrors, ...weddingDayErrors, ...momentsErrors };
+export const errorCatalogue = {
+  ...coreErrors,
+  ...importErrors,
+  ...inviteErrors,
+  ...weddingDayErrors,
+  ...momentsErrors,
+};
 
 export type ErrorCode = keyof typeof errorCatalogue;
 

@@ -1,3 +1,40 @@
+import { guest } from '@wedding/contract/schemas/guests';
+import { sharedCode } from '@wedding/contract/schemas/invites';
 import type { Feature } from '../../context';
+import { route } from '../../http/route';
+import { guestById } from '../guests/list';
+import { clearMark, setMark } from './marks';
 
-export const inviteRoutes: Feature = () => {};
+const marks = [
+  { url: '/guests/:id/sent', mark: 'invitedAt', subject: 'the invitation' },
+  { url: '/guests/:id/reminded', mark: 'remindedAt', subject: 'a reminder' },
+] as const;
+
+export const inviteRoutes: Feature = (app, context) => {
+  for (const { url, mark, subject } of marks) {
+    route(app, {
+      method: 'POST',
+      url,
+      summary: `Mark ${subject} as sent`,
+      access: 'host',
+      body: sharedCode.nullish(),
+      response: guest,
+      async handler({ caller, params, body }) {
+        await setMark(context, caller.wedding.id, params.id, mark, body?.inviteCode);
+        return guestById(context, caller, params.id);
+      },
+    });
+
+    route(app, {
+      method: 'DELETE',
+      url,
+      summary: `Undo marking ${subject} as sent`,
+      access: 'host',
+      response: guest,
+      async handler({ caller, params }) {
+        await clearMark(context, caller.wedding.id, params.id, mark);
+        return guestById(context, caller, params.id);
+      },
+    });
+  }
+};
