@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { InviteStatus, RsvpStatus, Side } from '@wedding/contract/choices';
+import { identityOf, useSession } from './session';
 
 export interface GuestFilter {
   search?: string;
@@ -10,7 +12,29 @@ export interface GuestFilter {
   answer?: RsvpStatus | 'noReply' | 'checkedIn';
 }
 
-const useStore = create<{ filter: GuestFilter }>(() => ({ filter: {} }));
+const useStore = create<{ filter: GuestFilter; ready: boolean }>(() => ({ filter: {}, ready: false }));
 
+const storageKey = () => `${identityOf(useSession.getState())}guest-filter`;
+
+async function restore(): Promise<void> {
+  const key = storageKey();
+  useStore.setState({ filter: {}, ready: false });
+  const filter = await AsyncStorage.getItem(key)
+    .then((saved) => JSON.parse(saved ?? '{}') as GuestFilter)
+    .catch(() => ({}));
+  if (key === storageKey() && !useStore.getState().ready) useStore.setState({ filter, ready: true });
+}
+
+void restore();
+useSession.subscribe((now, before) => {
+  if (identityOf(now) !== identityOf(before)) void restore();
+});
+
+/** One filter for each host and wedding. It outlives the app, since "Send next" walks it between trips to WhatsApp. */
 export const useGuestFilter = (): GuestFilter => useStore((state) => state.filter);
-export const setGuestFilter = (filter: GuestFilter): void => useStore.setState({ filter });
+
+export function setGuestFilter(filter: GuestFilter): void {
+  useStore.setState({ filter, ready: true });
+  // On a full disk the filter still holds until the app closes.
+  AsyncStorage.setItem(storageKey(), JSON.stringify(filter)).catch(() => undefined);
+}
