@@ -1,6 +1,8 @@
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
 import { version } from '../../package.json';
+import { startDemo } from './demo/start-demo';
 import { StartupError } from './lib/startup-error';
 import { startServer, type RunningServer } from './start-server';
 
@@ -25,6 +27,15 @@ program
     const server = await startServer({ env: process.env, webDir });
     runUntilStopped(server);
     if (!server.context.settings.smsGateway) console.log('No SMS gateway is set, so sign-in codes appear here.');
+  });
+
+program
+  .command('demo')
+  .description('start the server with a sample wedding, in ./demo-data')
+  .action(async () => {
+    const demo = await startDemo(resolve('demo-data'), { env: process.env, webDir });
+    runUntilStopped(demo);
+    console.log(demo.guide);
   });
 
 try {

@@ -26,6 +26,8 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   throw new Refusal('invalid_input', { fields, message: `Not valid: ${Object.keys(fields).join(', ')}.` });
 }
 
+/** What a write refers to was deleted after the gate had read it. */
+const referenceGone = /^(SQLITE_CONSTRAINT_FOREIGNKEY|23503)$/;
 const outOfSpace = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 /** Socket errors, and PostgreSQL's classes for lost connections, shutdowns and deadlocks. */
 const databaseAway = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|SQLITE_BUSY|08...|57P0.|53300|40P01)$/;
@@ -34,7 +36,7 @@ const connectionLost = /^(Connection terminated|timeout exceeded when trying to 
 
 function refusalFor({ statusCode = 500, code = '', message }: FastifyError): Refusal {
   if (statusCode === 413) return new Refusal('too_large');
-  if (statusCode === 404) return new Refusal('not_found');
+  if (statusCode === 404 || referenceGone.test(code)) return new Refusal('not_found');
   if (statusCode < 500) return new Refusal('invalid_input', code.startsWith('FST_ERR_CTP') ? { message } : {});
   if (outOfSpace.test(code)) return new Refusal('storage_full');
   return new Refusal(databaseAway.test(code) || connectionLost.test(message) ? 'unavailable' : 'server_error');
