@@ -3,10 +3,10 @@ import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
-import { palette } from '../app/src/theme/tokens';
 import { linkPreview } from './art';
 import { expoExport } from './expo-export';
 import { writeFonts } from './web/fonts';
+import { pageCss } from './web/page-css';
 
 const exported = 'app/dist/web';
 const webDir = 'dist/web';
@@ -18,8 +18,6 @@ const urlsOf = async (pattern: RegExp) =>
 /** The styles go into the page, so that its first paint waits for no second request. */
 async function inlineStyles(fontCss: string) {
   const sheets = await Promise.all((await urlsOf(/\.css$/)).map((url) => readFile(join(webDir, url), 'utf8')));
-  // The last rule undoes Tailwind's, which shifts text in html2canvas's captures.
-  const pageCss = `html,body,#root{height:100%}body{overflow:hidden;background:${palette.page}}#root{display:flex}:focus-visible{outline:2px solid ${palette.sindoor};outline-offset:-1px}img{display:inline-block}`;
   const page = (await readFile(join(webDir, 'index.html'), 'utf8'))
     .replace(/<link[^>]+\.css"[^>]*>/g, '')
     .replace('</head>', () => `<style>${fontCss}${sheets.join('')}${pageCss}</style></head>`);

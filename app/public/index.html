@@ -8,6 +8,7 @@
     <!--preview-tags-->
   </head>
   <body>
-    <div id="root"><!--first-paint--></div>
+    <div id="root"></div>
+    <!--first-paint-->
   </body>
 </html>

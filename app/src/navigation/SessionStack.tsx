@@ -11,6 +11,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type FunctionComponent } from 'react';
 import { WelcomeScreen } from '../screens/entry/WelcomeScreen';
 import { usesAddressBar } from '../services/address';
+import { uncoverApp } from '../services/startPlatform';
 import { useInviteLink } from '../store/inviteLink';
 import { useSession, type Sessions } from '../store/session';
 import { navigationTheme } from '../theme/libraryThemes';
@@ -62,7 +63,8 @@ function layOut(sessions: Sessions) {
 export function SessionStack() {
   const [{ start, pushed, linking }] = useState(() => layOut(useSession.getState()));
   const navigation = useNavigationContainerRef<AnyRoutes>();
-  const explainInvite = () => {
+  const onReady = () => {
+    uncoverApp();
     if (useSession.getState().inviteEnded || useInviteLink.getState().refused) navigation.navigate('EnterCode');
   };
   return (
@@ -70,7 +72,7 @@ export function SessionStack() {
       ref={navigation}
       theme={navigationTheme}
       linking={linking}
-      onReady={explainInvite}
+      onReady={onReady}
       documentTitle={{ formatter: (options) => [options?.title, 'Wedding Companion'].filter(Boolean).join(' · ') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -30,3 +30,5 @@ export async function startPlatform(): Promise<void> {
 }
 
 export function showLanguage(_language: string): void {}
+
+export function uncoverApp(): void {}

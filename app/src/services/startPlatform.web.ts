@@ -17,3 +17,8 @@ export function startPlatform(): Promise<void> {
 export function showLanguage(language: string): void {
   document.documentElement.lang = language;
 }
+
+/** Removes the couple's names that an invite link's page shows while the app loads. */
+export function uncoverApp(): void {
+  document.getElementById('first-paint')?.remove();
+}

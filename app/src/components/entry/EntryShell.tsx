@@ -16,7 +16,6 @@ function LanguagePill() {
   return (
     <Pressable
       role="button"
-      aria-label={t(`languages.${other}`)}
       onPress={() => pickLanguage(other)}
       className="ml-auto min-h-11 justify-center rounded-full bg-surface px-4 active:bg-gulalTint"
     >

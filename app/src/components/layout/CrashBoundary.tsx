@@ -3,6 +3,7 @@ import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { resetAddress } from '../../services/address';
 import { reportCrash } from '../../services/crashReports';
+import { uncoverApp } from '../../services/startPlatform';
 import { EmptyState } from '../ui/States';
 
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
@@ -13,6 +14,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
   }
 
   override componentDidCatch(error: Error) {
+    uncoverApp();
     reportCrash(error);
   }
 

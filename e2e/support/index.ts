@@ -1,0 +1,3 @@
+export * from '../../server/test/support';
+export * from './phone';
+export * from './site';

@@ -1,0 +1,23 @@
+import { fontNames, palette } from '../../app/src/theme/tokens';
+
+const page = `
+html, body, #root { height: 100% }
+body { overflow: hidden; background: ${palette.page} }
+#root { display: flex }
+:focus-visible { outline: 2px solid ${palette.sindoor}; outline-offset: -1px }`;
+
+// Tailwind makes images blocks, which shifts the text in html2canvas's captures.
+const capture = 'img { display: inline-block }';
+
+const firstPaint = `
+#first-paint {
+  position: fixed; inset: 0; z-index: 1; display: grid; place-content: center; gap: 12px; padding: 24px;
+  text-align: center; overflow-wrap: anywhere; color: ${palette.ink}; font: 1.125rem/1.5 system-ui, sans-serif;
+  background: linear-gradient(${palette.dawn}, ${palette.waveFront} 30%, ${palette.page} 60%);
+}
+#first-paint h1 {
+  color: ${palette.sindoor}; font: 2.5rem/1.35 ${fontNames.couple}, ${fontNames.coupleHindi}, serif;
+}
+#first-paint small { margin-top: 32px; font-size: 0.875rem; color: ${palette.muted} }`;
+
+export const pageCss = page + capture + firstPaint;
