@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useLiveUpdates } from './api/live';
 import { QueryScope } from './api/QueryScope';
+import { useGuestView } from './api/wedding';
 import { OpeningInvite } from './components/entry/OpeningInvite';
 import { CrashBoundary } from './components/layout/CrashBoundary';
 import { FeedbackHost } from './components/layout/FeedbackHost';
@@ -23,6 +24,8 @@ const started = Promise.allSettled([startPlatform(), startTranslations(), watchI
 
 /** What runs for the signed-in identity, whichever screen is open. */
 function BackgroundWork() {
+  // Read from the start, so that a revoked invite is noticed on any screen.
+  useGuestView();
   useLiveUpdates();
   useLeaveLostWedding();
   usePushNotifications();

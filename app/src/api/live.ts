@@ -1,9 +1,12 @@
 import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { accessEndedCloseCode, type LiveMessage, type LivePayloads, type LiveType } from '@wedding/contract/live';
+import { type LiveMessage, type LivePayloads, type LiveType } from '@wedding/contract/live';
 import { keepSocketOpen } from '../services/liveSocket';
 import { currentAccess, useSession } from '../store/session';
 import { batched } from '../utils/batched';
+import { guestViewQuery, hostedWeddingsQuery } from './wedding';
+
+const sessionKeys: unknown[] = [...guestViewQuery.queryKey, ...hostedWeddingsQuery.queryKey];
 
 const subscribers = new Set<(message: LiveMessage) => void>();
 
@@ -34,16 +37,15 @@ export function useLiveUpdates(): void {
 
   useEffect(() => {
     if (!token || !weddingId) return;
-    const refreshAll = () => void refresh(client, () => true);
     const changes = batched<LiveType>(1000, (types) =>
       refresh(client, (query) => types.some((type) => query.meta?.refreshOn?.includes(type))),
     );
     const closeSocket = keepSocketOpen(
       { token, weddingId },
       {
-        onOpen: refreshAll,
-        // The next read is refused with the reason, and that ends the session.
-        onClose: (code) => code === accessEndedCloseCode && refreshAll(),
+        onOpen: () => void refresh(client, () => true),
+        // A socket can't say why it was refused. One small read does: it ends the session, or shows the offline banner.
+        onClose: () => void refresh(client, ({ queryKey }) => sessionKeys.includes(queryKey[0])),
         onMessage(message) {
           changes.add(message.type);
           subscribers.forEach((subscriber) => subscriber(message));

@@ -6,7 +6,7 @@ interface Listeners {
   onMessage: (message: LiveMessage) => void;
   /** Messages sent before this moment were missed. */
   onOpen: () => void;
-  onClose: (code: number) => void;
+  onClose: () => void;
 }
 
 const longestWaitMs = 20_000;
@@ -37,11 +37,11 @@ export function keepSocketOpen(access: { token: string; weddingId: string }, lis
       listeners.onOpen();
     };
     socket.onmessage = ({ data }) => listeners.onMessage(JSON.parse(data as string) as LiveMessage);
-    socket.onclose = ({ code }) => {
+    socket.onclose = () => {
       socket = undefined;
       // The random part keeps a venue's phones from all returning in the same instant.
       retry = setTimeout(connect, Math.min(longestWaitMs, 1000 * 2 ** failures++) * (0.5 + Math.random() / 2));
-      listeners.onClose(code);
+      listeners.onClose();
     };
   }
 
