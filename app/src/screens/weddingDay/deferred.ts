@@ -4,3 +4,4 @@ export { SongRequestScreen } from './SongRequestScreen';
 export { SongQueueScreen } from './SongQueueScreen';
 export { LineupScreen } from './LineupScreen';
 export { CoHostsScreen } from './CoHostsScreen';
+export { PerformanceScreen } from './PerformanceScreen';

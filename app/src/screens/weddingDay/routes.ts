@@ -6,6 +6,7 @@ export type WeddingDayParams = {
   SongRequest: undefined;
   SongQueue: undefined;
   Lineup: { eventId?: string } | undefined;
+  Performance: { eventId: string; itemId?: string };
   CoHosts: undefined;
 };
 
@@ -14,5 +15,6 @@ export const weddingDayRoutes: RouteTable<WeddingDayParams> = {
   SongRequest: { for: 'guest', path: 'songs', screen: deferred('SongRequestScreen') },
   SongQueue: { for: 'host', path: 'song-queue', screen: deferred('SongQueueScreen') },
   Lineup: { for: 'host', path: 'lineup', screen: deferred('LineupScreen') },
+  Performance: { for: 'host', path: 'lineup/:eventId/performance', screen: deferred('PerformanceScreen') },
   CoHosts: { for: 'host', path: 'co-hosts', screen: deferred('CoHostsScreen') },
 };

@@ -1,0 +1,5 @@
+// A browser gets the unread badge only. With no permission, nothing registers a device or shows a notification.
+
+export const notificationPermission = () => Promise.resolve('refused');
+export const askToNotify = notificationPermission;
+export const onNotificationTap = () => () => undefined;
