@@ -1,7 +1,7 @@
-import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
-import type { HostedWedding, WeddingChange } from '@wedding/contract/schemas/weddings';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import type { HostedWedding, NewWedding, WeddingChange } from '@wedding/contract/schemas/weddings';
 import { useSession } from '../store/session';
-import { send } from './client';
+import { create, send } from './client';
 import { eventsQuery, hostedWeddingsQuery } from './wedding';
 
 async function changeSavedWeddings(client: QueryClient, change: (weddings: HostedWedding[]) => HostedWedding[]) {
@@ -9,6 +9,12 @@ async function changeSavedWeddings(client: QueryClient, change: (weddings: Hoste
   await client.cancelQueries(hostedWeddingsQuery);
   client.setQueryData(hostedWeddingsQuery.queryKey, (weddings) => weddings && change(weddings));
 }
+
+/** Polled while on screen, since no socket tells a host that another wedding has added them. */
+export const useWeddingsToOpen = () =>
+  useQuery({ ...hostedWeddingsQuery, refetchOnMount: 'always', refetchInterval: 10_000 });
+
+export const createWedding = (wedding: NewWedding) => create<HostedWedding>('/weddings', wedding);
 
 /** Changes the wedding that the host has open. */
 export function useUpdateWedding() {
@@ -20,5 +26,15 @@ export function useUpdateWedding() {
       await changeSavedWeddings(client, (weddings) => weddings.map((one) => (one.id === saved.id ? saved : one)));
       if (change.timeZone) void client.invalidateQueries(eventsQuery);
     },
+  });
+}
+
+/** Once the wedding has left the list, `useLeaveLostWedding` moves the host on. */
+export function useDeleteWedding() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (weddingId: string) => send('DELETE', `/weddings/${weddingId}`),
+    onSuccess: (_, weddingId) =>
+      changeSavedWeddings(client, (weddings) => weddings.filter(({ id }) => id !== weddingId)),
   });
 }

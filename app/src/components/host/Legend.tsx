@@ -1,32 +1,37 @@
 import { Pressable, View } from 'react-native';
 import { Txt } from '../ui/Txt';
-import type { Segment } from './SegmentedBar';
 
-export interface LegendEntry extends Segment {
+export interface LegendEntry {
+  count: number;
   label: string;
-  /** For screen readers, where the count and label alone don't say enough. */
-  spokenLabel?: string;
+  /** Of its segment in the bar. */
+  color?: string;
+  /** What the count counts, such as "people". */
+  unit?: string;
   onPress?: () => void;
 }
 
-/** The numbers under a bar. Each may open what it counts. */
-export function Legend({ entries }: { entries: LegendEntry[] }) {
+/** A row of numbers, each of which may open what it counts. `subject` tells screen readers whose they are. */
+export function Legend({ entries, subject }: { entries: LegendEntry[]; subject?: string }) {
   return (
-    <View className="-mx-1.5 flex-row flex-wrap">
-      {entries.map(({ count, color, label, spokenLabel, onPress }) => (
+    <View className="-mx-1 flex-row flex-wrap">
+      {entries.map(({ count, color, label, unit, onPress }, index) => (
         <Pressable
-          key={color}
+          key={index}
           role={onPress && 'button'}
-          aria-label={onPress && (spokenLabel ?? `${label}: ${count}`)}
+          aria-label={onPress && `${subject ? `${subject}, ` : ''}${label}: ${count}${unit ? ` ${unit}` : ''}`}
           disabled={!onPress}
           onPress={onPress}
-          className="min-h-11 min-w-11 max-w-full grow justify-center rounded-xl px-1.5 active:bg-gulalTint"
+          className="min-h-11 min-w-11 max-w-full grow justify-center rounded-xl px-1 active:bg-gulalTint"
         >
           <View className="flex-row items-center gap-1.5">
-            <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />
+            {color && <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />}
             <Txt variant="strong">{count}</Txt>
           </View>
-          <Txt variant="caption">{label}</Txt>
+          <Txt variant="caption" tone={unit ? 'ink' : 'muted'}>
+            {label}
+          </Txt>
+          {unit && <Txt variant="caption">{unit}</Txt>}
         </Pressable>
       ))}
     </View>

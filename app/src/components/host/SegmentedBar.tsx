@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-export interface Segment {
+interface Segment {
   count: number;
   color: string;
 }

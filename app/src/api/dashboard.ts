@@ -1,0 +1,14 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { Dashboard } from '@wedding/contract/schemas/dashboard';
+import { read } from './client';
+
+const dashboardQuery = queryOptions({
+  queryKey: ['dashboard'],
+  queryFn: ({ signal }) => read<Dashboard>('/dashboard', { signal }),
+  meta: {
+    saved: true,
+    refreshOn: ['guests.changed', 'events.changed', 'wedding.changed', 'media.status', 'circle.status', 'song.status'],
+  },
+});
+
+export const useDashboard = () => useQuery(dashboardQuery);
