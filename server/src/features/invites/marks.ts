@@ -17,8 +17,12 @@ export const setMark = ({ db, live, clock }: Context, weddingId: string, id: str
     live.send(tx, weddingId, { hosts: true }, { type: 'guests.changed', data: { guestIds: [id] } });
   });
 
-export const clearMark = ({ db, live }: Context, weddingId: string, id: string, mark: Mark) =>
+export const undoMark = ({ db, live }: Context, weddingId: string, id: string, mark: Mark, backTo?: string) =>
   db.write(async (tx) => {
-    await updateGuest(tx, weddingId, id, { [mark]: null });
+    await lockRow(tx, 'guests', id);
+    const marked = (await readGuest(tx, weddingId, id))[mark];
+    // An undo only goes back: it can't bring back a mark that a new code has cleared.
+    const earlier = backTo && marked !== null ? Math.min(marked, Date.parse(backTo)) : null;
+    await updateGuest(tx, weddingId, id, { [mark]: earlier });
     live.send(tx, weddingId, { hosts: true }, { type: 'guests.changed', data: { guestIds: [id] } });
   });

@@ -1,9 +1,9 @@
 import { guest } from '@wedding/contract/schemas/guests';
-import { sharedCode } from '@wedding/contract/schemas/invites';
+import { sharedCode, undoQuery } from '@wedding/contract/schemas/invites';
 import type { Feature } from '../../context';
 import { route } from '../../http/route';
 import { guestById } from '../guests/list';
-import { clearMark, setMark } from './marks';
+import { undoMark, setMark } from './marks';
 
 const marks = [
   { url: '/guests/:id/sent', mark: 'invitedAt', subject: 'the invitation' },
@@ -30,9 +30,10 @@ export const inviteRoutes: Feature = (app, context) => {
       url,
       summary: `Undo marking ${subject} as sent`,
       access: 'host',
+      query: undoQuery,
       response: guest,
-      async handler({ caller, params }) {
-        await clearMark(context, caller.wedding.id, params.id, mark);
+      async handler({ caller, params, query }) {
+        await undoMark(context, caller.wedding.id, params.id, mark, query.backTo);
         return guestById(context, caller, params.id);
       },
     });
