@@ -19,12 +19,12 @@ export const guestsQuery = queryOptions({
   // Changes are followed only while a screen shows guests, so the first such screen reads them afresh.
   refetchOnMount: (query) => query.getObserversCount() > 1 || 'always',
   structuralSharing: false,
-  meta: { refreshOn: ['events.changed', 'wedding.changed'] },
+  meta: { refreshOn: ['wedding.changed'] },
 });
 
 const { queryKey } = guestsQuery;
 
-export const rereadGuests = (client: QueryClient): Promise<void> => client.invalidateQueries({ queryKey, exact: true });
+const rereadGuests = (client: QueryClient): Promise<void> => client.invalidateQueries({ queryKey, exact: true });
 
 /** Puts `fresh` in the place of the guests with these ids. Other rows keep their identity, so they don't redraw. */
 export function replaceGuests(client: QueryClient, ids: readonly string[], fresh: readonly Guest[]): void {
@@ -41,13 +41,8 @@ export function replaceGuests(client: QueryClient, ids: readonly string[], fresh
 
 const anyGuest = '*';
 
-async function catchUp(client: QueryClient, ids: string[]): Promise<void> {
-  // A read that is under way may have started before the change, and would overwrite it.
-  await client
-    .getQueryCache()
-    .find({ queryKey })
-    ?.promise?.catch(() => undefined);
-  if (client.getQueryCache().find({ queryKey })?.isActive() !== true) return;
+/** Brings these guests up to date, by reading the whole list only where that is the shorter way. */
+export async function readAgain(client: QueryClient, ids: string[]): Promise<void> {
   if (ids.includes(anyGuest) || ids.length > limits.pageSize) return rereadGuests(client);
   try {
     const fresh: Guest[] = [];
@@ -59,6 +54,13 @@ async function catchUp(client: QueryClient, ids: string[]): Promise<void> {
   } catch {
     await rereadGuests(client);
   }
+}
+
+async function catchUp(client: QueryClient, ids: string[]): Promise<void> {
+  const query = client.getQueryCache().find({ queryKey });
+  // A read that is under way may have started before the change, and would overwrite it.
+  await query?.promise?.catch(() => undefined);
+  if (query?.isActive()) await readAgain(client, ids);
 }
 
 const queues = new WeakMap<QueryClient, ReturnType<typeof batched<string[]>>>();

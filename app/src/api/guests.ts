@@ -1,8 +1,10 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { Guest, GuestChange } from '@wedding/contract/schemas/guests';
-import { send } from './client';
-import { followChange, guestsQuery, replaceGuests } from './guestCache';
+import type { InvitationChange } from '@wedding/contract/schemas/events';
+import type { Guest, GuestChange, NewGuest } from '@wedding/contract/schemas/guests';
+import type { RsvpAnswer } from '@wedding/contract/schemas/rsvps';
+import { create, send } from './client';
+import { followChange, guestsQuery, readAgain, replaceGuests } from './guestCache';
 import { useLiveMessage } from './live';
 
 function useGuestChanges(): void {
@@ -33,11 +35,41 @@ interface GuestUpdate {
   confirm?: boolean;
 }
 
-export function useUpdateGuest() {
+function useStoredWrite<Input>(write: (input: Input) => Promise<Guest>) {
+  const client = useQueryClient();
+  return useMutation({ mutationFn: write, onSuccess: (guest) => storeGuest(client, guest) });
+}
+
+export const useAddGuest = () => useStoredWrite((guest: NewGuest) => create('/guests', guest));
+
+export const useUpdateGuest = () =>
+  useStoredWrite(({ guestId, change, confirm }: GuestUpdate) =>
+    send('PATCH', `/guests/${guestId}`, change, { params: { confirm } }),
+  );
+
+export const useCodeAction = (guestId: string) =>
+  useStoredWrite((action: 'revoke' | 'regenerate') => send('POST', `/guests/${guestId}/${action}`));
+
+/** Null sets the answer back to no reply. */
+export const useRecordAnswer = (guestId: string, eventId: string) =>
+  useStoredWrite((answer: RsvpAnswer | null) =>
+    send(answer ? 'PUT' : 'DELETE', `/guests/${guestId}/rsvps/${eventId}`, answer ?? undefined),
+  );
+
+export function useRemoveGuest(guestId: string) {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: ({ guestId, change, confirm }: GuestUpdate) =>
-      send<Guest>('PATCH', `/guests/${guestId}`, change, { params: { confirm } }),
-    onSuccess: (guest) => storeGuest(client, guest),
+    mutationFn: () => send('DELETE', `/guests/${guestId}`),
+    onSuccess: () => replaceGuests(client, [guestId], []),
+  });
+}
+
+export function useChangeInvitations() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: ({ eventId, ...change }: InvitationChange & { eventId: string }) =>
+      send('POST', `/events/${eventId}/invitations`, change),
+    // Inviting a guest again can bring back an answer that only the server knows.
+    onSuccess: (_, { guestIds }) => readAgain(client, guestIds),
   });
 }

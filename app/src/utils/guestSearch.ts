@@ -8,6 +8,7 @@ const indicDigits = /(?=\p{Nd})[\u0966-\u0d6f]/gu;
 const phoneLike = /^[\d\s+().\p{Pd}]+$/u;
 /** Fewer characters would match codes by chance while a name is being typed. */
 const shortestCodePart = 4;
+const shortestPhone = 8;
 
 const fold = (text: string): string =>
   text
@@ -23,6 +24,8 @@ const wordsOf = (folded: string): string =>
     .replace(/[\s\p{P}]+/gu, ' ')
     .trim();
 
+const digitsOf = (folded: string): string => folded.replace(/\D/g, '').replace(/^0+(?=\d{3})/, '');
+
 const nameKeys = new WeakMap<Guest, string>();
 
 /** The name without case, accents or punctuation, for searching and sorting. */
@@ -36,10 +39,18 @@ export function nameKey(guest: Guest): string {
 export function searchTest(search: string): (guest: Guest) => boolean {
   const folded = fold(search);
   const words = wordsOf(folded).split(' ');
-  const digits = phoneLike.test(folded) && folded.replace(/\D/g, '').replace(/^0+(?=\d{3})/, '');
+  const digits = phoneLike.test(folded) && digitsOf(folded);
   const code = findInviteCode(search) ?? tidyCode(search);
   return (guest) =>
     words.every((word) => nameKey(guest).includes(word)) ||
     Boolean(digits && guest.phone?.includes(digits)) ||
     (code.length >= shortestCodePart && guest.inviteCode.includes(code));
+}
+
+/** A guest who already has this name or this phone. */
+export function lookalikeOf(guests: readonly Guest[], name: string, phone: string): Guest | undefined {
+  const [key, digits] = [wordsOf(fold(name)), digitsOf(fold(phone))];
+  return guests.find(
+    (guest) => (key && nameKey(guest) === key) || (digits.length >= shortestPhone && guest.phone?.endsWith(digits)),
+  );
 }

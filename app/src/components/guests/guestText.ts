@@ -1,0 +1,66 @@
+import { t } from 'i18next';
+import type { Language } from '@wedding/contract/choices';
+import type { WeddingEvent } from '@wedding/contract/schemas/events';
+import type { Guest } from '@wedding/contract/schemas/guests';
+import type { Meals } from '@wedding/contract/schemas/rsvps';
+import type { MealChoice } from '@wedding/contract/schemas/weddings';
+import { eventName, mealName } from '../../i18n/names';
+import type { GuestFilter } from '../../store/guestFilter';
+import { rsvpFor } from '../../utils/filterGuests';
+
+export const statusLabel = (status: NonNullable<GuestFilter['inviteStatus']>): string =>
+  status === 'revoked' ? t('guestList.revoked') : t(`inviteStatuses.${status}`);
+
+export const answerLabel = (answer: NonNullable<GuestFilter['answer']>): string =>
+  answer === 'checkedIn' ? t('guestList.checkedIn') : t(`answers.${answer}`);
+
+/** "Bride's side · up to 3". */
+export const partyLine = ({ side, partySizeMax }: Guest): string =>
+  `${t(`sides.${side}`)} · ${t('guestList.upTo', { count: partySizeMax })}`;
+
+/** "Attending · 3 people". */
+export function answerLine(guest: Guest, eventId: string): string {
+  const rsvp = rsvpFor(guest, eventId);
+  const answer = answerLabel(rsvp?.status ?? 'noReply');
+  return rsvp?.headcount ? `${answer} · ${t('common.people', { count: rsvp.headcount })}` : answer;
+}
+
+/** "2 Vegetarian, 1 Jain", or nothing. */
+export const mealsLine = (meals: Meals | undefined, choices: readonly MealChoice[], language: Language): string =>
+  choices
+    .flatMap((choice) => (meals?.[choice.id] ? `${meals[choice.id]} ${mealName(choice, language)}` : []))
+    .join(', ');
+
+/** Names the events only where their meals differ. */
+export function mealsSummary(
+  guest: Guest,
+  events: readonly WeddingEvent[],
+  choices: readonly MealChoice[],
+  language: Language,
+): string {
+  const served = events
+    .filter(({ mealsOn }) => mealsOn)
+    .map((event) => ({ event, line: mealsLine(rsvpFor(guest, event.id)?.meals, choices, language) }))
+    .filter(({ line }) => line);
+  return served.every(({ line }) => line === served[0]?.line)
+    ? (served[0]?.line ?? '')
+    : served.map(({ event, line }) => `${eventName(event, language)}: ${line}`).join(' · ');
+}
+
+export interface FilterPart {
+  key: Exclude<keyof GuestFilter, 'search'>;
+  label: string;
+}
+
+/** The filter's choices in words, its search apart. */
+export function filterParts(filter: GuestFilter, events: readonly WeddingEvent[], language: Language): FilterPart[] {
+  const { side, inviteStatus, eventId, answer } = filter;
+  const event = events.find(({ id }) => id === eventId);
+  const parts: (FilterPart | '' | undefined)[] = [
+    side && { key: 'side', label: t(`sides.${side}`) },
+    inviteStatus && { key: 'inviteStatus', label: statusLabel(inviteStatus) },
+    eventId && { key: 'eventId', label: event ? eventName(event, language) : t('guestFilter.deletedEvent') },
+    answer && { key: 'answer', label: answerLabel(answer) },
+  ];
+  return parts.filter((part) => typeof part === 'object');
+}
