@@ -1,0 +1,30 @@
+import { t } from 'i18next';
+import type { Language } from '@wedding/contract/choices';
+import type { Meals } from '@wedding/contract/schemas/rsvps';
+import type { MealChoice } from '@wedding/contract/schemas/weddings';
+import type { Move, TimeAndPlace } from '../utils/eventNews';
+import { isComing, type Answer } from '../utils/guestAnswers';
+import { formatDay, formatTimeSpan } from './dates';
+import { mealName } from './names';
+
+export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+/** "Attending · 3 people". */
+export const describeAnswer = (answer: Answer | null | undefined): string =>
+  dotted(
+    t(`answers.${answer?.status ?? 'noReply'}`),
+    isComing(answer) && t('common.people', { count: answer.headcount }),
+  );
+
+/** "2 Vegetarian · 1 Jain". */
+export const describeMeals = (meals: Meals, choices: MealChoice[], language: Language): string =>
+  dotted(...choices.map((choice) => Boolean(meals[choice.id]) && `${meals[choice.id]} ${mealName(choice, language)}`));
+
+export const describePlace = ({ venue, address }: TimeAndPlace): string => [venue, address].filter(Boolean).join(', ');
+
+/** The part of an event that moved, before or after. */
+export const describeMoved = (what: Move['what'], event: TimeAndPlace, language: Language): string =>
+  dotted(
+    what !== 'venue' && `${formatDay(event.startsAt, 'short', language)}, ${formatTimeSpan(event, language)}`,
+    what !== 'time' && describePlace(event),
+  );

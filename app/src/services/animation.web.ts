@@ -1,0 +1,2 @@
+/** A browser has no native animation driver, and warns when asked for one. */
+export const useNativeDriver = false;
