@@ -2,9 +2,10 @@ import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-q
 import type { List } from '@wedding/contract/schemas/common';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { AttendAll, Rsvp } from '@wedding/contract/schemas/rsvps';
+import type { GuestView } from '@wedding/contract/schemas/sessions';
 import type { Answer } from '../utils/guestAnswers';
 import { send } from './client';
-import { eventsQuery, guestViewQuery } from './wedding';
+import { eventsQuery, guestViewQuery, withClock } from './wedding';
 
 export const putAnswer = (eventId: string, answer: Answer, sequence?: number): Promise<Rsvp> =>
   send('PUT', `/events/${eventId}/rsvp`, { ...answer, sequence });
@@ -38,7 +39,7 @@ export function useAttendAll() {
 export function useSaveNote() {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (note: string) => send('PUT', '/me/note', { note }),
-    onSuccess: () => client.invalidateQueries(guestViewQuery),
+    mutationFn: (note: string) => send<GuestView>('PUT', '/me/note', { note }),
+    onSuccess: (view) => client.setQueryData(guestViewQuery.queryKey, withClock(view)),
   });
 }
