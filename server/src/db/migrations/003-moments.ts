@@ -1,4 +1,4 @@
-import { addIndex, belongsTo, goesWith, primary, required } from '../columns';
+import { addIndex, belongsTo, goesWith, outlives, primary, required, startsAs } from '../columns';
 import type { Db } from '../database';
 
 export async function createMomentsTables(db: Db): Promise<void> {
@@ -18,6 +18,7 @@ export async function createMomentsTables(db: Db): Promise<void> {
     .addColumn('circleId', 'text', belongsTo('circles'))
     .addColumn('guestId', 'text', belongsTo('guests'))
     .addColumn('status', 'text', required)
+    .addColumn('needsApproval', 'integer', startsAs(0))
     .addColumn('updatedAt', 'bigint', required)
     .addPrimaryKeyConstraint('circleMembers_key', ['circleId', 'guestId'])
     .execute();
@@ -34,7 +35,6 @@ export async function createMomentsTables(db: Db): Promise<void> {
     .addColumn('kind', 'text', required)
     .addColumn('storageKey', 'text', required)
     .addColumn('thumbKey', 'text', required)
-    .addColumn('bytes', 'bigint', required)
     .addColumn('caption', 'text', required)
     .addColumn('status', 'text', required)
     .addColumn('createdAt', 'bigint', required)
@@ -45,9 +45,30 @@ export async function createMomentsTables(db: Db): Promise<void> {
   await addIndex(db, 'media', 'uploaderHostId');
 
   await db.schema
+    .createTable('uploads')
+    .addColumn('id', 'text', primary)
+    .addColumn('weddingId', 'text', required)
+    .addColumn('mediaId', 'text', outlives('media'))
+    .addColumn('wishId', 'text', outlives('wishes'))
+    .addColumn('bytes', 'bigint', startsAs(0))
+    .addColumn('heldUntil', 'bigint', required)
+    .execute();
+  await addIndex(db, 'uploads', 'mediaId', 'wishId');
+  await addIndex(db, 'uploads', 'wishId');
+
+  await db.schema
+    .createTable('departures')
+    .addColumn('id', 'text', primary)
+    .addColumn('weddingId', 'text', belongsTo('weddings'))
+    .addColumn('name', 'text')
+    .addColumn('leftAt', 'bigint', required)
+    .execute();
+  await addIndex(db, 'departures', 'weddingId');
+
+  await db.schema
     .createTable('deletionRequests')
     .addColumn('id', 'text', primary)
-    .addColumn('requesterId', 'text', required)
+    .addColumn('requesterId', 'text')
     .addColumn('status', 'text', required)
     .addColumn('createdAt', 'bigint', required)
     .execute();
