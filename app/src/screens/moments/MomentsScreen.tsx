@@ -1,5 +1,7 @@
-import { Screen } from '../../components/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { Wall } from '../../components/moments/Wall';
 
 export function MomentsScreen() {
-  return <Screen title="Moments" />;
+  const { t } = useTranslation();
+  return <Wall title={t('tabs.Moments')} />;
 }

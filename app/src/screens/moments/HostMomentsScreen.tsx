@@ -1,5 +1,0 @@
-import { Screen } from '../../components/layout/Screen';
-
-export function HostMomentsScreen() {
-  return <Screen title="HostMoments" />;
-}
