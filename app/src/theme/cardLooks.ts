@@ -48,8 +48,8 @@ function compose(inks: Inks, motifs: { crown: Shape[]; foot: Shape[] }): CardLoo
   return {
     ...inks,
     frame: [
-      ...mandala([margin, 400], 78, trim, 0.11),
-      ...mandala([cardWidth - margin, 400], 78, trim, 0.11),
+      ...mandala([margin, 400], 78, trim, 0.1),
+      ...mandala([cardWidth - margin, 400], 78, trim, 0.1),
       { d: `${outerArch}H${cardWidth}V0H0V1700Z`, fill: ground },
       ...stamp(border, bothSides(steps(96, frameBox[1], 16).map((y) => ({ x: 8, y })))),
       { d: outerArch, ...thick },
@@ -62,10 +62,12 @@ function compose(inks: Inks, motifs: { crown: Shape[]; foot: Shape[] }): CardLoo
       { d: `M0 ${floor}H${cardWidth}V${footBox[1]}H0Z`, fill: ground },
       ...stamp(
         border,
-        steps(20, 340, 16).map((x) => ({ x, y: floor + 8 })),
+        [8, ...steps(28, 332, 16), cardWidth - 8].map((x) => ({ x, y: floor + 8 })),
       ),
       { d: `M${margin - 0.8} ${floor}H${cardWidth - margin + 0.8}`, ...thick },
       { d: `M${margin + 4} ${floor - 4}H${cardWidth - margin - 4}`, ...thin },
+      // The side borders end wherever the card's height cuts them, so each corner is a tile of its own.
+      { d: `M0 ${floor}H${margin}V${footBox[1]}M${cardWidth} ${floor}H${cardWidth - margin}V${footBox[1]}`, ...thick },
       ...motifs.foot,
     ],
   };

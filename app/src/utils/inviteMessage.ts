@@ -14,6 +14,12 @@ export const standardWording = (lng: Language): string => i18next.t('inviteText.
 export const unknownPlaceholders = (wording: string): string[] =>
   [...wording.matchAll(anyPlaceholder)].flatMap(([whole, word = '']) => (placeholderNamed(word) ? [] : [whole]));
 
+/** The code in the host's wording, if it is the one of a guest, as after pasting an earlier message. */
+export function guestCodeIn(wording: string, guests: readonly { inviteCode: string }[]): string | undefined {
+  const words = new Set(wording.toUpperCase().match(/[A-Z\d]+/g));
+  return guests.find(({ inviteCode }) => words.has(inviteCode))?.inviteCode;
+}
+
 function fillIn(wording: string, invitation: Invitation): string {
   const { addressee, couple, dates, city, functions, moreFunctions, language: lng } = invitation;
   const functionLines = functions.map(({ name, when }) => `• ${name}: ${when}`);
@@ -50,9 +56,13 @@ function withAccess(body: string, invitation: Invitation): string {
   return (findInviteCode(message) === invitation.code ? message : `${access}\n\n${body}`).trim();
 }
 
+/** A link pasted from an earlier message would sign everyone in as that one guest. */
+const withoutInviteLinks = (wording: string) =>
+  wording.replace(/\S+/g, (word) => (word.includes('/i/') && findInviteCode(word) ? '' : word));
+
 /** `wording` is the host's own, or empty for the standard one. */
 export const inviteMessage = (invitation: Invitation, wording: string): string =>
-  withAccess(fillIn(wording || standardWording(invitation.language), invitation), invitation);
+  withAccess(fillIn(withoutInviteLinks(wording) || standardWording(invitation.language), invitation), invitation);
 
 /** `unanswered` is the invitation narrowed to the functions that still wait for a reply. */
 export const reminderMessage = (unanswered: Invitation): string =>

@@ -47,8 +47,10 @@ export function placeInQueue(due: readonly Guest[], round: Round) {
   const waiting = due.filter(({ id }) => !skippedIds.has(id));
   const skipped = due.length - waiting.length;
   const passed = round.sent.length + skipped;
+  const guest = waiting.find(({ id }) => id === round.front) ?? waiting[0];
   return {
-    guest: waiting.find(({ id }) => id === round.front) ?? waiting[0],
+    guest,
+    upcoming: waiting.find((other) => other !== guest),
     position: passed + 1,
     total: passed + waiting.length,
     skipped,

@@ -3,8 +3,8 @@ import { joinCouple, type Invitation } from '../../utils/invitation';
 import { hasDevanagari } from '../../utils/script';
 import { CardText } from './CardText';
 
-const lineWidth = 284;
-const [smallest, smallestOnOneLine, largestStacked, largest] = [19, 29, 32, 40];
+const lineWidth = 268;
+const [smallest, smallestOnOneLine, largestStacked, largest] = [19, 27, 32, 38];
 
 /** The size at which the text about fills a line. Should the guess be low, the text wraps. */
 function sizeToFill(text: string): number {

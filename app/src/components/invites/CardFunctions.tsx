@@ -16,7 +16,7 @@ export function CardFunctions({ invitation, look }: { invitation: Invitation; lo
     <View style={{ marginHorizontal: units(12), marginTop: units(11) }}>
       {functions.map(({ name, when }, index) => (
         <View key={index} style={[row, { flexDirection: 'row', alignItems: 'center', gap: units(10) }]}>
-          <CardText size={size + 0.5} color={look.couple} style={{ flex: 1, textAlign: 'left' }}>
+          <CardText size={size + 0.5} color={look.couple} style={{ flex: 1, minWidth: 0, textAlign: 'left' }}>
             {name}
           </CardText>
           <CardText size={size - 0.5} color={look.text}>

@@ -38,6 +38,9 @@ export function CardText({ children, size, color, face = 'serif', style }: Props
         fontFamily: typefaces[face][isHindi ? 1 : 0],
         fontSize: size * scale,
         lineHeight: Math.round(size * leading * scale),
+        // Its typeface also sits high in the line.
+        top: isHindi ? size * scale * 0.13 : 0,
+        position: 'relative',
         color,
         textAlign: 'center',
         ...style,

@@ -9,6 +9,7 @@ import { CardScale, CardText, useCardUnits } from './CardText';
 import { CardTicket } from './CardTicket';
 
 const longestLargeGreeting = 30;
+const longestDateLine = 34;
 
 function Face({ invitation }: { invitation: Invitation }) {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ function Face({ invitation }: { invitation: Invitation }) {
         </CardText>
         <CardCouple couple={couple} color={look.couple} />
         <CardText size={14} color={look.text} style={{ marginTop: units(4) }}>
-          {city ? `${dates} · ${city}` : dates}
+          {[dates, city].filter(Boolean).join(dates.length + city.length > longestDateLine ? '\n' : ' · ')}
         </CardText>
         {hostLine ? (
           <CardText size={11.5} color={look.soft} style={{ marginTop: units(5), marginHorizontal: units(12) }}>

@@ -5,7 +5,7 @@ import { Txt } from '../ui/Txt';
 export function MessagePreview({ text }: { text: string }) {
   return (
     <View className="rounded-card rounded-tr-sm bg-successTint px-4 py-3">
-      <Txt variant="secondary" tone="ink" selectable testID="message-preview">
+      <Txt variant="secondary" tone="ink" selectable>
         {text}
       </Txt>
     </View>

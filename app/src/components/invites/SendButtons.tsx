@@ -43,7 +43,7 @@ export function SendButtons({ purpose, letter, card, isPrinting, isBusy, onSend 
     <>
       <Button
         label={t(`sending.${purpose}.send`)}
-        endIcon="logo-whatsapp"
+        icon="logo-whatsapp"
         busy={isBusy || isPrinting}
         disabled={!card && !isPrinting}
         onPress={() => card && onSend(() => sendCardWithText(letter, card))}

@@ -17,7 +17,7 @@ export function SendReportBar({ report: { look, message, action } }: { report: S
   useEffect(() => announce(message), [message]);
   return (
     <View className={`min-h-11 flex-row items-center rounded-card pl-4 ${background}`}>
-      <Txt variant="secondary" tone={tone} role="alert" className="flex-1 py-1.5 pr-2">
+      <Txt variant="secondary" tone={tone} role="alert" className="min-w-0 flex-1 py-1.5 pr-2">
         {message}
       </Txt>
       {action && (

@@ -25,6 +25,8 @@ import { SendReportBar } from './SendReportBar';
 
 interface Props extends Pick<InviteSources, 'wedding' | 'events'> {
   guest: Guest;
+  /** Whose card to have ready next. */
+  upcoming?: Guest;
   sending: Sending;
   /** After the phone number, such as the place in the queue. */
   progress?: string;
@@ -35,7 +37,7 @@ interface Props extends Pick<InviteSources, 'wedding' | 'events'> {
 }
 
 /** Card, text and number all come from the one `guest` of a render. */
-export function SendView({ wedding, events, guest, sending, progress, action, children }: Props) {
+export function SendView({ wedding, events, guest, upcoming, sending, progress, action, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow(60_000);
@@ -44,7 +46,10 @@ export function SendView({ wedding, events, guest, sending, progress, action, ch
     sending.purpose === 'invite'
       ? inviteMessage(invitation, wedding.inviteMessage)
       : reminderMessage(invitationFor(guest, wedding, unansweredEvents(guest, events, now)));
-  const { png, hasFailed, retry, printer } = useCardImage(invitation);
+  const { png, hasFailed, retry, printer } = useCardImage(
+    invitation,
+    upcoming && invitationFor(upcoming, wedding, events),
+  );
 
   const scroller = useRef<ScrollView>(null);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [guest.id]);

@@ -27,7 +27,7 @@ export function WordingField({ wording, onChange, error }: Props) {
     <View className="gap-2">
       <TextField
         multiline
-        className="min-h-56"
+        className="h-64"
         label={t('cardDesign.wording')}
         hint={t('cardDesign.wordingHint')}
         error={error ?? (unknown && t('cardDesign.unknownPlaceholder', { placeholder: unknown }))}

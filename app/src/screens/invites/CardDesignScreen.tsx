@@ -18,7 +18,7 @@ import { Txt } from '../../components/ui/Txt';
 import { useServerForm } from '../../hooks/useServerForm';
 import { notify } from '../../store/feedback';
 import { invitationFor } from '../../utils/invitation';
-import { inviteMessage, standardWording } from '../../utils/inviteMessage';
+import { guestCodeIn, inviteMessage, standardWording } from '../../utils/inviteMessage';
 
 interface Values extends Pick<Wedding, 'cardDesign' | 'cardLanguage' | 'cardLine'> {
   /** Null: the standard wording, which follows each guest's language. */
@@ -35,7 +35,10 @@ function CardDesignForm({ wedding, events, guests }: InviteSources) {
   const { cardDesign, cardLanguage, cardLine } = wedding;
   const form = useServerForm<Values>({
     initial: { cardDesign, cardLanguage, cardLine, inviteMessage: wedding.inviteMessage || null },
-    save: (values) => update.mutateAsync({ ...values, inviteMessage: values.inviteMessage ?? '' }),
+    save: async (values) =>
+      guestCodeIn(values.inviteMessage ?? '', guests)
+        ? false
+        : update.mutateAsync({ ...values, inviteMessage: values.inviteMessage ?? '' }),
     onSaved() {
       notify(t('common.saved'));
       navigation.goBack();
@@ -45,6 +48,8 @@ function CardDesignForm({ wedding, events, guests }: InviteSources) {
   const design = useController({ control, name: 'cardDesign' }).field;
   const { field: wording, fieldState } = useController({ control, name: 'inviteMessage' });
   const values = form.watch();
+  const pastedCode = guestCodeIn(wording.value ?? '', guests);
+  const codeProblem = pastedCode && t('cardDesign.pastedCode', { code: pastedCode });
   const standard = standardWording(values.cardLanguage);
 
   const example = guests.find(({ codeStatus }) => codeStatus === 'active') ?? {
@@ -61,7 +66,10 @@ function CardDesignForm({ wedding, events, guests }: InviteSources) {
   );
 
   return (
-    <Screen title={t('cardDesign.title')} footer={<FormSubmit label={t('common.save')} form={form} />}>
+    <Screen
+      title={t('cardDesign.title')}
+      footer={<FormSubmit label={t('common.save')} form={{ ...form, failure: codeProblem ?? form.failure }} />}
+    >
       <DesignChoice value={design.value} onChange={design.onChange} />
       <CardPreview invitation={invitation} />
       <Txt variant="caption" className="text-center">
@@ -93,7 +101,7 @@ function CardDesignForm({ wedding, events, guests }: InviteSources) {
       <WordingField
         wording={wording.value ?? standard}
         onChange={(typed) => wording.onChange(typed === standard ? null : typed)}
-        error={fieldState.error?.message}
+        error={codeProblem ?? fieldState.error?.message}
       />
       {wording.value !== null && (
         <Button compact kind="text" label={t('cardDesign.useStandard')} onPress={() => wording.onChange(null)} />

@@ -42,7 +42,7 @@ function Queue({ purpose, guests, ...sources }: InviteSources & { purpose: Purpo
       </Screen>
     );
   }
-  const { guest, position, total, sent, skipped, outsideFilter } = queue;
+  const { guest, upcoming, position, total, sent, skipped, outsideFilter } = queue;
 
   if (!guest) {
     const isAllDone = skipped + outsideFilter === 0;
@@ -96,6 +96,7 @@ function Queue({ purpose, guests, ...sources }: InviteSources & { purpose: Purpo
     <SendView
       {...sources}
       guest={guest}
+      upcoming={upcoming}
       sending={sending}
       progress={t(`sending.${purpose}.progress`, { position, total })}
       action={<Button compact kind="text" label={t('sending.skip')} disabled={sending.isBusy} onPress={skipGuest} />}

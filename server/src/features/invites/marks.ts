@@ -11,7 +11,7 @@ export const setMark = ({ db, live, clock }: Context, weddingId: string, id: str
   db.write(async (tx) => {
     await lockRow(tx, 'guests', id);
     const { codeStatus, inviteCode } = await readGuest(tx, weddingId, id);
-    if (codeStatus === 'revoked') throw new Refusal('guest_revoked');
+    if (codeStatus === 'revoked') throw new Refusal('code_revoked');
     if (sharedCode && sharedCode !== inviteCode) throw new Refusal('code_replaced');
     await updateGuest(tx, weddingId, id, { [mark]: clock.now() });
     live.send(tx, weddingId, { hosts: true }, { type: 'guests.changed', data: { guestIds: [id] } });

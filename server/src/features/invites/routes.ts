@@ -17,10 +17,10 @@ export const inviteRoutes: Feature = (app, context) => {
       url,
       summary: `Mark ${subject} as sent`,
       access: 'host',
-      body: sharedCode.nullish(),
+      body: sharedCode,
       response: guest,
       async handler({ caller, params, body }) {
-        await setMark(context, caller.wedding.id, params.id, mark, body?.inviteCode);
+        await setMark(context, caller.wedding.id, params.id, mark, body.inviteCode);
         return guestById(context, caller, params.id);
       },
     });
