@@ -83,7 +83,8 @@ export function route<
       // A handler that serves a file sets its own.
       reply.header('cache-control', 'no-store');
       const call: unknown = { caller, params, body, query, request, reply };
-      const result: unknown = await handler(call as Parameters<typeof handler>[0]);
+      const outcome: unknown = handler(call as Parameters<typeof handler>[0]);
+      const result = await outcome;
       if (result instanceof JsonText) {
         reply.type('application/json; charset=utf-8');
         return result.text;
