@@ -25,6 +25,8 @@ export function EventBanner({ event, zone, children }: Props) {
   const language = useLanguage();
   const { color, tint } = eventTints[event.type];
   const ornament = useMemo(() => mandala([120, 30], 100, color, 0.2), [color]);
+  const name = eventName(event, language);
+  const kind = t(`eventTypes.${event.type}`);
   return (
     <View className="mt-1 gap-1 overflow-hidden rounded-hero p-5" style={{ backgroundColor: tint }}>
       <Drawing
@@ -36,10 +38,11 @@ export function EventBanner({ event, zone, children }: Props) {
         <View className="rounded-full border-4 border-surface">
           <EventDisc type={event.type} />
         </View>
+        {event.type !== 'other' && !name.includes(kind) && <Txt variant="label">{kind}</Txt>}
         {children}
       </View>
       <Txt variant={useCramped() ? 'heading' : 'title'} role="heading" aria-level={1}>
-        {eventName(event, language)}
+        {name}
       </Txt>
       <Txt variant="label">{`${formatMoment(event.startsAt, language)} ${zone}`}</Txt>
       {event.type !== 'other' && (

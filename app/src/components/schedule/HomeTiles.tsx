@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -29,6 +29,7 @@ function Tile({ icon, label, onPress }: { icon: IconName; label: string; onPress
 export function HomeTiles({ wedding: { contactName, contactPhone } }: { wedding: Wedding }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [contacting, setContacting] = useState(false);
   return (
     <View className="flex-row flex-wrap gap-2.5">
@@ -54,7 +55,7 @@ export function HomeTiles({ wedding: { contactName, contactPhone } }: { wedding:
       />
       <Tile icon="heart-outline" label={t('home.tiles.wishes')} onPress={() => navigation.navigate('Wishes')} />
       {contactPhone && <Tile icon="call-outline" label={t('home.tiles.contact')} onPress={() => setContacting(true)} />}
-      {contactPhone && contacting && (
+      {contactPhone && contacting && isFocused && (
         <ContactDialog name={contactName} phone={contactPhone} onClose={() => setContacting(false)} />
       )}
     </View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@wedding/contract/limits';
@@ -11,6 +12,7 @@ import { RowCard } from './RowCard';
 
 export function HostNote({ note }: { note: string }) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const saveNote = useSaveNote();
   const [open, setOpen] = useState(false);
   // It outlives the dialog, so that a stray tap outside loses nothing.
@@ -39,7 +41,7 @@ export function HostNote({ note }: { note: string }) {
         description={note || t('hostNote.prompt')}
         onPress={() => setOpen(true)}
       />
-      {open && (
+      {open && isFocused && (
         <Modal
           title={t('hostNote.title')}
           onClose={() => setOpen(false)}

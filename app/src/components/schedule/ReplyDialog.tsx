@@ -56,7 +56,7 @@ export function ReplyDialog({ schedule, onClose }: { schedule: GuestSchedule; on
   );
   return (
     <Modal title={t('rsvp.attendAll')} onClose={onClose} actions={actions}>
-      {guest.partySizeMax > 1 && (
+      {Math.max(guest.partySizeMax, party.headcount) > 1 && (
         <View className="gap-2 rounded-card bg-page p-3">
           <Headcount
             value={party.headcount}
