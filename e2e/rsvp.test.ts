@@ -1,7 +1,16 @@
 import type { Route } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { button, field, openTab, screenshot, sees, seesNo, signInGuest, siteForFile } from './support';
-import { answer, asHostsSee, card, looksRight, showsAnswer, storedAnswers, tallyOf, threeDayWedding } from './support/guest-schedule';
+import {
+  answer,
+  asHostsSee,
+  card,
+  looksRight,
+  showsAnswer,
+  storedAnswers,
+  tallyOf,
+  threeDayWedding,
+} from './support/guest-schedule';
 
 const site = await siteForFile();
 
@@ -46,7 +55,11 @@ test('"Attending all" takes a headcount, and leaves alone an answer given meanwh
   });
   await button(dialog, 'Yes, count us in').tap();
   await sees(dialog, 'Maybe');
-  expect(await storedAnswers(host, guest, [mehendi, sangeet, pheras])).toEqual(['declined 0', 'attending 2', 'maybe 1']);
+  expect(await storedAnswers(host, guest, [mehendi, sangeet, pheras])).toEqual([
+    'declined 0',
+    'attending 2',
+    'maybe 1',
+  ]);
 });
 
 test('a headcount of 4 for a party of 3 is refused unsent, and 3 reaches the dashboard', async () => {
@@ -167,6 +180,18 @@ test('a note reaches the hosts; one that is too long is refused and kept', async
   await sees(page, 'Your note is saved');
   await sees(page, 'Nani needs a wheelchair');
   expect((await asHostsSee(host, guest)).note).toBe('Nani needs a wheelchair');
+});
+
+test("the browser's Back leaves no dialog over the screen before", async () => {
+  const { page } = await onSchedule();
+  for (const opener of ['Attending all', /^A note for your hosts/]) {
+    await openTab(page, 'Schedule');
+    await button(page, opener).tap();
+    await page.getByRole('dialog').waitFor();
+    await page.goBack();
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await sees(page, 'Next function');
+  }
 });
 
 test('a tap just after the start is refused, and the card closes and says why', async () => {

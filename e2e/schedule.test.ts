@@ -84,7 +84,10 @@ test('after the wedding, Home gives thanks and asks for nothing', async () => {
 });
 
 test('a wedding with long names, no events and no contact reads rightly', async () => {
-  const host = await hostWithWedding(site.server, { partnerA: 'Lakshmipriya Venkataraman', partnerB: 'Harshvardhan Singh' });
+  const host = await hostWithWedding(site.server, {
+    partnerA: 'Lakshmipriya Venkataraman',
+    partnerB: 'Harshvardhan Singh',
+  });
   const page = await site.guestPhone(await addGuest(host), { viewport: { width: 320, height: 640 } });
   await sees(page, host.wedding.title);
   await sees(page, 'Save the date');
@@ -149,7 +152,12 @@ test('a new time or venue arrives live, and shows the old one until it is seen',
   await sees(page, '3 functions need your reply');
   await host.patch(`/events/${mehendi.id}`, { startsAt: '2027-02-12T17:00:00' });
   await host.patch(`/events/${sangeet.id}`, { venue: 'Durbar hall' });
-  await addEvent(host, { name: 'Haldi', type: 'haldi', startsAt: '2027-02-13T10:00:00', endsAt: '2027-02-13T12:00:00' });
+  await addEvent(host, {
+    name: 'Haldi',
+    type: 'haldi',
+    startsAt: '2027-02-13T10:00:00',
+    endsAt: '2027-02-13T12:00:00',
+  });
   await sees(page, 'Mehendi · Time changed');
   await sees(page, 'Just added: Haldi');
   await looksRight(page, 'home-changes');

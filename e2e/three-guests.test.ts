@@ -32,7 +32,11 @@ test('a grandmother answers in Hindi, at 200% text on a small phone, with motion
   await looksRight(page, 'hindi-large-summary');
   const petal = page.getByTestId('petals').locator('div').first();
   expect(await petal.evaluate((node) => node.style.transform)).toContain('translateY(0px)');
-  expect(await storedAnswers(host, guest, [mehendi, sangeet, pheras])).toEqual(['maybe 2', 'attending 2', 'attending 2']);
+  expect(await storedAnswers(host, guest, [mehendi, sangeet, pheras])).toEqual([
+    'maybe 2',
+    'attending 2',
+    'attending 2',
+  ]);
 
   await button(page, 'हो गया').tap();
   await button(card(page, 'संगीत'), /^संगीत/).tap();
@@ -77,7 +81,7 @@ describe("on the venue's failing Wi-Fi", () => {
     const event = card(page, 'Mehendi');
     await answer(event, 'Maybe').tap();
     await sees(event, 'Saved');
-    return { page, event, stored: () => storedAnswers(wedding.host, wedding.guest, [wedding.mehendi]) };
+    return { ...wedding, page, event, stored: () => storedAnswers(wedding.host, wedding.guest, [wedding.mehendi]) };
   }
 
   test('a cut in the middle of an answer brings the old one back, with a retry', async () => {
@@ -101,8 +105,8 @@ describe("on the venue's failing Wi-Fi", () => {
     expect(await stored()).toEqual(['attending 3']);
   });
 
-  test('an answer whose reply was lost turns out saved', async () => {
-    const { page, event } = await afterOneAnswer();
+  test('an answer whose reply was lost turns out saved, and stays so', async () => {
+    const { page, event, host, guest, mehendi } = await afterOneAnswer();
     await page.route('**/rsvp', async (route) => {
       await route.fetch();
       await route.abort();
@@ -112,6 +116,10 @@ describe("on the venue's failing Wi-Fi", () => {
     await failure;
     await sees(event, 'Saved · up to 3');
     await showsAnswer(event, 'Attending');
+
+    await host.put(`/guests/${guest.id}/rsvps/${mehendi.id}`, { status: 'declined' });
+    await sees(event, 'Noted by your hosts');
+    await seesNo(event, 'Not saved');
   });
 
   test('a login page in place of a reply counts as offline', async () => {

@@ -54,7 +54,8 @@ export async function threeDayWedding(server: TestServer, invite: Parameters<typ
   return { host, mehendi, sangeet, pheras, guest: await addGuest(host, invite) };
 }
 
-export const card = (page: Page, eventName: string): Locator => page.getByRole('group', { name: eventName, exact: true });
+export const card = (page: Page, eventName: string): Locator =>
+  page.getByRole('group', { name: eventName, exact: true });
 
 export const answer = (scope: Page | Locator, name: string): Locator => scope.getByRole('radio', { name, exact: true });
 

@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { RsvpStatus } from '@wedding/contract/choices';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { OwnInvite } from '@wedding/contract/schemas/guests';
 import { useEvents } from '../api/wedding';
 import { tick } from '../services/haptics';
-import { tapAnswer, useLatestTap } from '../store/rsvpTaps';
+import { markSaved, tapAnswer, useLatestTap } from '../store/rsvpTaps';
 import { isSameAnswer, usualParty, withStatus, type Answer } from '../utils/guestAnswers';
 
 /** One event's answer as the guest should see it: their tap while it is in flight, else what the server holds. */
@@ -19,7 +20,11 @@ export function useRsvp(event: WeddingEvent, guest: OwnInvite) {
   const saving = tap?.state === 'saving';
   const answer = saving ? tap.answer : stored;
   // A request whose reply was lost may have been saved all the same.
-  const failed = tap?.state === 'failed' && !(stored && isSameAnswer(stored, tap.answer)) ? tap : undefined;
+  const gotThrough = tap?.state === 'failed' && stored !== null && isSameAnswer(stored, tap.answer);
+  const failed = tap?.state === 'failed' && !gotThrough ? tap : undefined;
+  useEffect(() => {
+    if (gotThrough) markSaved(seat, tap);
+  });
 
   function save(next: Answer) {
     tick();

@@ -26,6 +26,10 @@ const keyOf = ({ guestId, eventId }: Seat) => `${guestId}:${eventId}`;
 
 export const useLatestTap = (seat: Seat): Tap | undefined => useTaps((taps) => taps[keyOf(seat)]);
 
+/** For a tap whose reply was lost, once the server is seen to hold it. */
+export const markSaved = (seat: Seat, tap: Tap): void =>
+  useTaps.setState((taps) => (taps[keyOf(seat)] === tap ? { [keyOf(seat)]: { ...tap, state: 'saved' } } : taps));
+
 let lastSequence = 0;
 
 export async function tapAnswer(client: QueryClient, seat: Seat, answer: Answer): Promise<void> {

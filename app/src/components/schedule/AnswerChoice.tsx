@@ -27,9 +27,9 @@ export function AnswerChoice({ label, value, onChange, disabled }: Props) {
     >
       {rsvpStatuses.map((status, index) => {
         const chosen = status === value;
-        const inStack = index > 0 ? 'border-t border-line' : '';
+        const inStack = `py-2.5 ${index > 0 ? 'border-t border-line' : ''}`;
         // Only the last answer has two words to wrap.
-        const inRow = `grow rounded-hero ${status === 'declined' ? 'shrink' : ''}`;
+        const inRow = `grow rounded-hero py-0.5 ${status === 'declined' ? 'shrink' : ''}`;
         return (
           <Pressable
             key={status}
@@ -37,7 +37,7 @@ export function AnswerChoice({ label, value, onChange, disabled }: Props) {
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(status)}
-            className={`min-h-11 flex-row items-center justify-center gap-1 px-1.5 py-0.5 ${stacked ? inStack : inRow} ${chosen ? chosenLooks[status] : 'active:bg-gulalTint'}`}
+            className={`min-h-11 flex-row items-center justify-center gap-1 px-1.5 ${stacked ? inStack : inRow} ${chosen ? chosenLooks[status] : 'active:bg-gulalTint'}`}
           >
             {chosen && <Icon name="checkmark" size={14} color={palette.surface} />}
             <Txt variant="label" tone={chosen ? 'light' : 'ink'} className="shrink text-center">

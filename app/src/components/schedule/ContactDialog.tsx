@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openLink } from '../../services/openLink';
+import { whatsAppWebLink } from '../../utils/chatLinks';
 import { Button } from '../ui/Button';
 import { Modal } from '../ui/Modal';
 import { Notice } from '../ui/Notice';
@@ -29,7 +30,7 @@ export function ContactDialog({ name, phone, onClose }: Props) {
         kind="outline"
         icon="logo-whatsapp"
         label={t('hostContact.whatsApp')}
-        onPress={opens(`https://wa.me/${phone.slice(1)}`)}
+        onPress={opens(whatsAppWebLink(phone, ''))}
       />
       <Button kind="outline" icon="chatbubble-outline" label={t('hostContact.sms')} onPress={opens(`sms:${phone}`)} />
       {failed && <Notice message={t('hostContact.noApp')} />}

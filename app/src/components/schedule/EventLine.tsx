@@ -19,7 +19,9 @@ export function EventLine({ event, children }: { event: WeddingEvent; children?:
       {!cramped && <EventDisc type={event.type} size={36} />}
       <View className={cramped ? 'max-w-full' : 'flex-1'}>
         <Txt variant="strong">{eventName(event, language)}</Txt>
-        <Txt variant="caption">{formatMoment(event.startsAt, language)} {zone}</Txt>
+        <Txt variant="caption">
+          {formatMoment(event.startsAt, language)} {zone}
+        </Txt>
       </View>
       {children}
     </View>

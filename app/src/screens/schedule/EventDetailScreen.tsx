@@ -38,7 +38,7 @@ function EventInFull({ event, schedule }: { event: WeddingEvent; schedule: Guest
         <RsvpControl event={event} schedule={schedule} />
       </Card>
       <EventFacts event={event} zone={zone} />
-      {event.type === 'sangeet' && <GuestLineup event={event} />}
+      <GuestLineup event={event} />
     </>
   );
 }
