@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
-import jsQR from 'jsqr';
 import type { Page } from 'playwright-core';
-import { PNG } from 'pngjs';
 import { expect, test } from 'vitest';
 import { addEvent, addGuest, button, hostWithWedding, openTab, sees, seesNo, siteForFile, text } from './support';
 import { answer, card, looksRight, showsAnswer, threeDayWedding } from './support/guest-schedule';
+import { qrAfterMessenger } from './support/sharing';
 
 const site = await siteForFile();
 
@@ -40,8 +39,7 @@ test('before the wedding, Home counts down by the server clock and leads to the 
 
   await button(page, 'My QR').tap();
   const picture = await page.getByRole('img', { name: 'Check-in QR code for Asha Sharma' }).screenshot();
-  const { data, width, height } = PNG.sync.read(picture);
-  expect(jsQR(new Uint8ClampedArray(data), width, height)?.data).toBe(guest.qrToken);
+  expect(await qrAfterMessenger(picture)).toBe(guest.qrToken);
   await looksRight(page, 'my-qr');
 });
 

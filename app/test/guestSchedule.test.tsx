@@ -37,6 +37,8 @@ jest.mock('react-native-maps', () => ({
   Marker: () => null,
 }));
 
+const openUrl = jest.spyOn(Linking, 'openURL');
+
 const mehendi: WeddingEvent = {
   id: 'mehendi',
   weddingId: 'w1',
@@ -161,7 +163,7 @@ test('Event detail shares the calendar file, opens the maps app and leads to the
   expect(new TextDecoder().decode(mockWritten.get('file:///cache/wedding.ics'))).toBe(calendar);
 
   fireEvent.press(screen.getByText('Open in maps'));
-  expect(Linking.openURL).toHaveBeenLastCalledWith(mapsLink(mehendi));
+  expect(openUrl).toHaveBeenLastCalledWith(mapsLink(mehendi));
   fireEvent.press(screen.getByLabelText('My QR'));
   expect(await screen.findByLabelText('Check-in QR code for Asha')).toBeOnTheScreen();
 });
@@ -170,6 +172,6 @@ test('"Call hosts" dials the published number', async () => {
   await openHome();
   fireEvent.press(screen.getByText('Call hosts'));
   fireEvent.press(screen.getByText('Call'));
-  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+918123456789');
+  expect(openUrl).toHaveBeenLastCalledWith('tel:+918123456789');
   await waitForElementToBeRemoved(() => screen.getByText('Contact the hosts'));
 });
