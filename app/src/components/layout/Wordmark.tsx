@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Txt } from '../ui/Txt';
 
 export function Wordmark({ large }: { large?: boolean }) {
   const { t } = useTranslation();
   const variant = large ? 'title' : 'wordmark';
   // Like a logo, it keeps its size under large text, which leaves the room to what must be read.
-  const size = large ? { fontSize: 30, lineHeight: 42 } : { fontSize: 20, lineHeight: 28 };
+  const fontSize = (large ? 30 : 20) * Math.min(1, useWindowDimensions().width / 380);
+  const size = { fontSize, lineHeight: fontSize * 1.4 };
   return (
     <Txt variant={variant} allowFontScaling={false} style={size}>
       {t('common.brandFirst')}{' '}

@@ -37,6 +37,8 @@ const typefaces: Partial<Record<Variant, readonly [latin: string, devanagari: st
   wordmark: serifs,
 };
 
+const roomForVowelMarks = 'pt-[0.375rem]';
+
 interface Props extends TextProps {
   variant?: Variant;
   tone?: Tone;
@@ -50,7 +52,7 @@ export function Txt({ variant = 'body', tone, className = '', style, ...text }: 
   const defaultTone = variant === 'secondary' || variant === 'caption' ? 'muted' : 'ink';
   return (
     <Text
-      className={`${variants[variant]} ${tones[tone ?? defaultTone]} ${className}`}
+      className={`${variants[variant]} ${tones[tone ?? defaultTone]} ${isHindi ? roomForVowelMarks : ''} ${className}`}
       style={faces ? [{ fontFamily: faces[isHindi ? 1 : 0] }, style] : style}
       maxFontSizeMultiplier={2}
       {...text}
