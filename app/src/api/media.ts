@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import type { MediaStatus } from '@wedding/contract/rules/media';
 import type { Media, MediaChange } from '@wedding/contract/schemas/media';
@@ -20,7 +21,10 @@ export const useFeed = ({ side, circleId, status }: Feed) =>
   useInfiniteQuery({
     queryKey: [...mediaKey, { side, circleId, status }],
     ...pagesOf<Media>('/media', { side, circleId, status }),
-    // A circle's wall isn't kept on the device, where it would outlast the membership.
+    // Every upload makes it stale, so a tab that is out of sight waits until it is opened again.
+    subscribed: useIsFocused(),
+    // A circle's wall isn't kept, since the copy would outlast the membership.
+    ...(circleId && { gcTime: 10_000 }),
     meta: { saved: !circleId && !status, refreshOn: ['media.status', 'circle.status'] },
   });
 

@@ -33,7 +33,7 @@ function Photo({ item }: { item: Media }) {
   return (
     <Image
       source={{ uri: fileAddress(item.url) }}
-      alt={describeMoment(item)}
+      accessibilityLabel={describeMoment(item)}
       contentFit="contain"
       onError={() => setFailed(true)}
       style={filling}

@@ -35,7 +35,7 @@ export function Thumbnail({ item, onPress }: { item: Media; onPress: () => void 
       <Image
         source={{ uri: (kept?.of === url && kept.uri) || url }}
         recyclingKey={item.id}
-        alt=""
+        accessibilityLabel=""
         onError={fallBack}
         style={StyleSheet.absoluteFill}
       />

@@ -29,7 +29,7 @@ function PickedTile({ item, onRemove, disabled }: { item: PickedMedia; onRemove:
       {kind === 'video' ? (
         <Icon name="videocam-outline" size={28} />
       ) : (
-        <Image source={{ uri: item.uri }} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={{ uri: item.uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       )}
       <View className="absolute right-0.5 top-0.5">
         <IconDisc icon="close" size={22} color={palette.surface} tint={palette.ink} />

@@ -14,7 +14,7 @@ export function WishPhoto({ uri }: { uri: string }) {
     <Image
       source={{ uri }}
       recyclingKey={uri}
-      alt={t('wishes.photo')}
+      accessibilityLabel={t('wishes.photo')}
       contentFit="contain"
       style={{ width: '100%', aspectRatio: 4 / 3, borderRadius: radii.card, backgroundColor: palette.sheet }}
     />

@@ -7,6 +7,7 @@ import { ownerIdOf, type Callers, type GuestCaller } from '../../http/gate';
 import { found, Refusal } from '../../lib/refusal';
 import { toVenueTime } from '../../lib/venue-time';
 import { cutOffGuest, updateGuest } from '../guests/guests';
+import { reportWithdrawal } from '../media/media';
 import { weddingsHostedBy } from '../weddings/weddings';
 
 /** Every list leaves out what belongs to a guest with `deletedAt`, so this hides it all at once. */
@@ -37,6 +38,7 @@ async function closeAccount({ live }: Context, tx: Tx, userId: string): Promise<
 export const requestDeletion = (context: Context, caller: Callers['signedIn']): Promise<DeletionRequest> =>
   context.db.write(async (tx) => {
     const now = context.clock.now();
+    await reportWithdrawal(context, tx, ownerIdOf(caller));
     if (caller.kind === 'guest') await withdrawGuest(context, tx, caller, now);
     else await closeAccount(context, tx, caller.userId);
     const request = { id: randomUUID(), requesterId: ownerIdOf(caller), status: 'open' } as const;

@@ -27,6 +27,18 @@ async function reportStatus({ live }: Context, tx: Tx, item: Placed, before: str
   live.send(tx, item.weddingId, { hosts: true, guests }, { type: 'media.status', data: { id: item.id, status } });
 }
 
+/** For when all of someone's items go. One message for each wall and status is enough to have the feeds read again. */
+export async function reportWithdrawal(context: Context, tx: Tx, uploaderId: string): Promise<void> {
+  const columns = ['weddingId', 'circleId', 'uploaderGuestId', 'status'] as const;
+  const samples = await tx
+    .selectFrom('media')
+    .select(({ fn }) => [...columns, fn.min<string>('id').as('id')])
+    .where((row) => row('uploaderGuestId', '=', uploaderId).or('uploaderHostId', '=', uploaderId))
+    .groupBy(columns)
+    .execute();
+  for (const item of samples) await reportStatus(context, tx, item, item.status, 'deleted');
+}
+
 /** Turns what was sent into the files that are kept, and gives the main one's name. */
 export async function prepareFiles(upload: Upload, kind: MediaKind, file: string, poster?: string): Promise<string> {
   const { folder } = upload;

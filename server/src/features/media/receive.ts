@@ -26,7 +26,9 @@ const atMost = (kind: MediaKind) =>
     }
   };
 
-export interface Received<Name extends string> {
+type KindOf = (fields: Record<string, unknown>) => MediaKind;
+
+interface Received<Name extends string> {
   fields: Record<string, unknown>;
   /** Where each file was written. */
   paths: Partial<Record<Name, string>>;
@@ -39,12 +41,17 @@ export interface Received<Name extends string> {
 export async function receiveFiles<Name extends string>(
   request: FastifyRequest,
   folder: string,
-  expected: Record<Name, (fields: Record<string, unknown>) => MediaKind>,
+  expected: Record<Name, KindOf>,
 ): Promise<Received<Name>> {
   if (!request.isMultipart()) throw new Refusal('invalid_input', { message: 'Send multipart/form-data.' });
+  const kinds = Object.values<KindOf>(expected).map((kindOf) => kindOf({}));
+  const mostBytes = kinds.reduce((sum, kind) => sum + maxBytes[kind], limits.jsonBytes);
+  if (Number(request.headers['content-length']) > mostBytes)
+    throw tooLarge(kinds.includes('video') ? 'video' : 'photo');
+
   const { fields, paths }: Received<Name> = { fields: {}, paths: {} };
   const parts = request.parts({
-    limits: { fileSize: Infinity, files: Object.keys(expected).length, fields: 10, fieldSize: FIELD_BYTES },
+    limits: { fileSize: Infinity, files: kinds.length, fields: 10, fieldSize: FIELD_BYTES },
   });
   try {
     for await (const part of parts) {

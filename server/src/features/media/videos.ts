@@ -1,8 +1,20 @@
+import { open, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import { limits } from '@wedding/contract/limits';
 import { isVideoTooLong } from '@wedding/contract/rules/media';
+import type { StreamTargetChunk } from 'mediabunny';
 import { Refusal } from '../../lib/refusal';
 import { isDiskFailure } from './receive';
+
+/** mediabunny's own file target stays open when a copy never starts, and overlooks a short write. */
+const writingTo = (file: FileHandle) =>
+  new WritableStream<StreamTargetChunk>({
+    async write({ data, position }) {
+      for (let done = 0; done < data.length;) {
+        done += (await file.write(data, done, data.length - done, position + done)).bytesWritten;
+      }
+    },
+  });
 
 /**
  * Copies picture and sound, undecoded, into a new file, and gives its name.
@@ -15,6 +27,7 @@ export async function writeVideo(source: string, folder: string): Promise<string
     source: new bunny.FilePathSource(source),
     formats: [bunny.MP4, bunny.QTFF, bunny.WEBM],
   });
+  let copy: FileHandle | undefined;
   try {
     const seconds = (await input.computeDuration()) - Math.max(0, await input.getFirstTimestamp());
     if (isVideoTooLong(seconds)) throw new Refusal('video_too_long', { limit: limits.videoSeconds });
@@ -22,7 +35,11 @@ export async function writeVideo(source: string, folder: string): Promise<string
     const format =
       (await input.getFormat()) === bunny.WEBM ? new bunny.WebMOutputFormat() : new bunny.Mp4OutputFormat();
     const name = `video${format.fileExtension}`;
-    const output = new bunny.Output({ format, target: new bunny.FilePathTarget(join(folder, name)) });
+    copy = await open(join(folder, name), 'w');
+    const output = new bunny.Output({
+      format,
+      target: new bunny.StreamTarget(writingTo(copy), { chunked: true, chunkSize: 2 ** 20 }),
+    });
     const conversion = await bunny.Conversion.init({
       input,
       output,
@@ -40,5 +57,6 @@ export async function writeVideo(source: string, folder: string): Promise<string
     throw error instanceof Refusal || isDiskFailure(error) ? error : new Refusal('video_unreadable');
   } finally {
     input.dispose();
+    await copy?.close();
   }
 }
