@@ -1,8 +1,9 @@
 import * as Picker from 'expo-image-picker';
-import { createVideoThumbnail, Video } from 'react-native-compressor';
+import { createVideoThumbnail } from 'react-native-compressor';
 import { limits } from '@wedding/contract/limits';
 import { pickFromGallery, prepareMedia, takeWithCamera } from '../src/services/mediaPicker';
 
+const mockCompress = jest.fn<Promise<string>, unknown[]>();
 const mockPhone = { upright: { width: 0, height: 0 }, videoBytes: 0, resize: jest.fn(), save: jest.fn() };
 
 jest.mock('expo-image-picker');
@@ -11,7 +12,10 @@ jest.mock('expo-file-system', () => ({
     size = mockPhone.videoBytes;
   },
 }));
-jest.mock('react-native-compressor', () => ({ Video: { compress: jest.fn() }, createVideoThumbnail: jest.fn() }));
+jest.mock('react-native-compressor', () => ({
+  Video: { compress: (...given: unknown[]) => mockCompress(...given) },
+  createVideoThumbnail: jest.fn(),
+}));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
@@ -31,7 +35,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   mockPhone.videoBytes = limits.videoBytes;
   mockPhone.save.mockResolvedValue({ uri: 'file:///cache/small.jpg' });
-  jest.mocked(Video.compress).mockResolvedValue('file:///cache/small.mp4');
+  mockCompress.mockResolvedValue('file:///cache/small.mp4');
   jest
     .mocked(createVideoThumbnail)
     .mockResolvedValue({ path: '/cache/poster.jpg', size: 1, mime: '', width: 1, height: 1 });
@@ -79,7 +83,7 @@ test.each([
 test('a video is compressed and gets a poster, and still goes if no poster can be made', async () => {
   const prepared = { kind: 'video', uri: 'file:///cache/small.mp4' };
   expect(await prepareMedia(video)).toEqual({ ...prepared, posterUri: 'file:///cache/poster.jpg' });
-  expect(Video.compress).toHaveBeenCalledWith(video.uri, { maxSize: 1280 });
+  expect(mockCompress).toHaveBeenCalledWith(video.uri, { maxSize: 1280 });
   jest.mocked(createVideoThumbnail).mockRejectedValue(new Error('No frame'));
   expect(await prepareMedia(video)).toEqual(prepared);
 });
@@ -87,7 +91,7 @@ test('a video is compressed and gets a poster, and still goes if no poster can b
 test('a video that is too long is refused before compression, and one too large after it', async () => {
   const refusal = (code: string, limit: number) => ({ reply: { code, limit } });
   await expect(prepareMedia({ ...video, duration: 61_000 })).rejects.toMatchObject(refusal('video_too_long', 60));
-  expect(Video.compress).not.toHaveBeenCalled();
+  expect(mockCompress).not.toHaveBeenCalled();
   mockPhone.videoBytes += 1;
   await expect(prepareMedia(video)).rejects.toMatchObject(refusal('video_too_large', 100));
 });
