@@ -8,15 +8,13 @@ export const invitesIn = (tally: Tally): number =>
 export const peopleWithoutMeal = ({ attending, meals }: EventTally, choices: MealChoice[]): number =>
   choices.reduce((left, { id }) => left - (meals[id] ?? 0), attending);
 
-export const hasSentInvites = ({ invites, guestCount }: Dashboard): boolean => invites.not_sent < guestCount;
-
 export type SetupStep = 'events' | 'guests' | 'card' | 'send';
 
 /** What a new wedding has done, in the order in which it is suggested. */
 export function setupProgress(wedding: Wedding, dashboard: Dashboard): { step: SetupStep; done: boolean }[] {
   const { cardDesign, cardLanguage, cardLine, inviteMessage } = wedding;
   const hasOwnCard = cardDesign !== 'sindoor' || cardLanguage !== 'en' || cardLine !== '' || inviteMessage !== '';
-  const hasSent = hasSentInvites(dashboard);
+  const hasSent = dashboard.invites.not_sent < dashboard.guestCount;
   return [
     { step: 'events', done: dashboard.events.length > 0 },
     { step: 'guests', done: dashboard.guestCount > 0 },

@@ -24,13 +24,13 @@ export function Legend({ entries, subject }: { entries: LegendEntry[]; subject?:
           onPress={onPress}
           className="min-h-11 min-w-11 max-w-full grow justify-center rounded-xl px-1 active:bg-gulalTint"
         >
+          <Txt variant="caption" tone={unit ? 'ink' : 'muted'}>
+            {label}
+          </Txt>
           <View className="flex-row items-center gap-1.5">
             {color && <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />}
             <Txt variant="strong">{count}</Txt>
           </View>
-          <Txt variant="caption" tone={unit ? 'ink' : 'muted'}>
-            {label}
-          </Txt>
           {unit && <Txt variant="caption">{unit}</Txt>}
         </Pressable>
       ))}

@@ -8,7 +8,7 @@ import { FormDate } from '../forms/FormDate';
 import { FormTimeZone } from '../forms/FormTimeZone';
 import { FieldPair, FormSection } from './FormSection';
 
-// The fields that creating and editing a wedding share. Each needs a FormProvider above it.
+// The fields that creating and editing a wedding share. Each stands inside a FormScreen.
 
 export type WeddingBasics = { [Field in keyof NewWedding]-?: NonNullable<NewWedding[Field]> };
 

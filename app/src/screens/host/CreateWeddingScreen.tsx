@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { defaultTimeZone } from '@wedding/contract/choices';
 import type { Wedding } from '@wedding/contract/schemas/weddings';
 import { createWedding, useWeddingsToOpen } from '../../api/hostWedding';
-import { FormSubmit } from '../../components/forms/FormControls';
+import { FormScreen } from '../../components/forms/FormScreen';
 import {
   CoupleSection,
   DatesSection,
@@ -12,7 +11,6 @@ import {
   type WeddingBasics,
 } from '../../components/host/WeddingBasics';
 import { WeddingRows } from '../../components/host/WeddingRows';
-import { Screen } from '../../components/layout/Screen';
 import { LanguageChoice } from '../../components/settings/LanguageChoice';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { Button } from '../../components/ui/Button';
@@ -91,18 +89,17 @@ export function CreateWeddingScreen() {
     onSaved: ({ id }) => openWedding(id),
   });
   return (
-    <FormProvider {...form}>
-      <Screen
-        title={t('weddings.newTitle')}
-        subtitle={t('weddings.newHint')}
-        footer={<FormSubmit form={form} label={t('weddings.create')} />}
-      >
-        {isFirstScreen && <ExistingWeddings />}
-        <CoupleSection />
-        <DatesSection zoneHint={t('weddingForm.zoneHint')} />
-        <ModerationSection />
-        {isFirstScreen && <Account />}
-      </Screen>
-    </FormProvider>
+    <FormScreen
+      form={form}
+      title={t('weddings.newTitle')}
+      subtitle={t('weddings.newHint')}
+      submitLabel={t('weddings.create')}
+    >
+      {isFirstScreen && <ExistingWeddings />}
+      <CoupleSection />
+      <DatesSection zoneHint={t('weddingForm.zoneHint')} />
+      <ModerationSection />
+      {isFirstScreen && <Account />}
+    </FormScreen>
   );
 }

@@ -18,7 +18,6 @@ import { SectionTitle } from '../../components/ui/Rows';
 import { Loaded } from '../../components/ui/States';
 import { useGuestShortcuts } from '../../hooks/useGuestShortcuts';
 import { allQueries } from '../../utils/allQueries';
-import { hasSentInvites } from '../../utils/hostProgress';
 
 function Overview({ wedding, events, dashboard }: { wedding: Wedding; events: WeddingEvent[]; dashboard: Dashboard }) {
   const { t } = useTranslation();
@@ -48,7 +47,7 @@ function Overview({ wedding, events, dashboard }: { wedding: Wedding; events: We
           )}
         </InviteProgress>
       )}
-      {hasSentInvites(dashboard) && <WaitingTiles dashboard={dashboard} />}
+      <WaitingTiles dashboard={dashboard} />
       {hasGuests && events.length > 0 && <SectionTitle>{t('dashboard.replies')}</SectionTitle>}
       {hasGuests &&
         events.map((event) => {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@wedding/contract/limits';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { Wedding } from '@wedding/contract/schemas/weddings';
 import { useEventWrites } from '../../api/hostEvents';
 import { useEvents, useHostedWedding } from '../../api/wedding';
-import { FormSubmit, FormSwitch, FormText } from '../../components/forms/FormControls';
+import { FormSwitch, FormText } from '../../components/forms/FormControls';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { DeleteEventRow } from '../../components/host/DeleteEventRow';
 import { EventAudienceSection } from '../../components/host/EventAudienceSection';
 import { EventNameSection } from '../../components/host/EventNameSection';
@@ -63,45 +63,44 @@ function EventForm({ route, navigation, wedding, events }: Props & { wedding: We
     );
   }
   return (
-    <FormProvider {...form}>
-      <Screen
-        title={t(eventId ? 'eventForm.editTitle' : source ? 'eventForm.copyTitle' : 'eventForm.newTitle')}
-        subtitle={eventId && t('eventForm.editHint')}
-        footer={<FormSubmit form={form} label={t('eventForm.save')} />}
-      >
-        <EventNameSection />
-        <EventTimeSection wedding={wedding} />
-        <EventPlaceSection events={events} />
-        <FormSection title={t('eventForm.details')}>
-          <FormText control={control} name="dressCode" limit={limits.dressCode} label={t('eventForm.dressCode')} />
-          <FormText control={control} name="notes" multiline limit={limits.eventNotes} label={t('eventForm.notes')} />
-          <FormSwitch
-            control={control}
-            name="mealsOn"
-            label={t('eventForm.mealsOn')}
-            hint={meals || t('eventForm.noMealChoices')}
-          />
-        </FormSection>
-        <EventAudienceSection eventId={eventId} before={source?.audience} />
-        {eventId && source && (
-          <RowGroup>
-            {source.type === 'sangeet' && (
-              <Row
-                icon="list-outline"
-                title={t('more.Lineup')}
-                description={t('more.LineupHint')}
-                onPress={() => navigation.navigate('Lineup', { eventId })}
-              />
-            )}
-            <DeleteEventRow
-              eventId={eventId}
-              name={eventName(source, language)}
-              onDeleted={() => form.leaveWith(() => navigation.goBack())}
+    <FormScreen
+      form={form}
+      title={t(eventId ? 'eventForm.editTitle' : source ? 'eventForm.copyTitle' : 'eventForm.newTitle')}
+      subtitle={eventId && t('eventForm.editHint')}
+      submitLabel={t('eventForm.save')}
+    >
+      <EventNameSection />
+      <EventTimeSection wedding={wedding} />
+      <EventPlaceSection events={events} />
+      <FormSection title={t('eventForm.details')}>
+        <FormText control={control} name="dressCode" limit={limits.dressCode} label={t('eventForm.dressCode')} />
+        <FormText control={control} name="notes" multiline limit={limits.eventNotes} label={t('eventForm.notes')} />
+        <FormSwitch
+          control={control}
+          name="mealsOn"
+          label={t('eventForm.mealsOn')}
+          hint={meals || t('eventForm.noMealChoices')}
+        />
+      </FormSection>
+      <EventAudienceSection eventId={eventId} before={source?.audience} />
+      {eventId && source && (
+        <RowGroup>
+          {source.type === 'sangeet' && (
+            <Row
+              icon="list-outline"
+              title={t('more.Lineup')}
+              description={t('more.LineupHint')}
+              onPress={() => navigation.navigate('Lineup', { eventId })}
             />
-          </RowGroup>
-        )}
-      </Screen>
-    </FormProvider>
+          )}
+          <DeleteEventRow
+            eventId={eventId}
+            name={eventName(source, language)}
+            onDeleted={() => form.leaveWith(() => navigation.goBack())}
+          />
+        </RowGroup>
+      )}
+    </FormScreen>
   );
 }
 

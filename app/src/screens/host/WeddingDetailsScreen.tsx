@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@wedding/contract/limits';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { HostedWedding } from '@wedding/contract/schemas/weddings';
 import { useEvents, useHostedWedding } from '../../api/wedding';
-import { FormSubmit, FormText } from '../../components/forms/FormControls';
+import { FormText } from '../../components/forms/FormControls';
 import { FormDate } from '../../components/forms/FormDate';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { DeleteWeddingRow } from '../../components/host/DeleteWeddingRow';
 import { FormSection } from '../../components/host/FormSection';
 import { MealChoicesSection } from '../../components/host/MealChoicesSection';
@@ -36,55 +36,53 @@ function DetailsForm({ wedding, events }: { wedding: HostedWedding; events: Wedd
   ];
 
   return (
-    <FormProvider {...form}>
-      <Screen title={t('more.WeddingDetails')} footer={<FormSubmit form={form} label={t('common.save')} />}>
-        <CoupleSection />
-        <DatesSection zoneHint={t('weddingForm.zoneChangeHint')}>
-          <FormText {...name} name="city" label={t('weddingForm.city')} hint={t('weddingForm.cityHint')} />
-        </DatesSection>
-        <FormSection title={t('weddingForm.forGuests')}>
-          <FormDate
-            control={control}
-            name="replyBy"
-            label={t('weddingForm.replyBy')}
-            hint={t('weddingForm.replyByHint')}
-            marked={wedding}
-            clearLabel={t('weddingForm.noReplyBy')}
-          />
-          <FormText {...name} name="contactName" label={t('weddingForm.contactName')} />
-          <FormText
-            control={control}
-            name="contactPhone"
-            keyboardType="phone-pad"
-            label={t('weddingForm.contactPhone')}
-            hint={t('weddingForm.contactHint')}
-          />
-        </FormSection>
+    <FormScreen form={form} title={t('more.WeddingDetails')} submitLabel={t('common.save')}>
+      <CoupleSection />
+      <DatesSection zoneHint={t('weddingForm.zoneChangeHint')}>
+        <FormText {...name} name="city" label={t('weddingForm.city')} hint={t('weddingForm.cityHint')} />
+      </DatesSection>
+      <FormSection title={t('weddingForm.forGuests')}>
+        <FormDate
+          control={control}
+          name="replyBy"
+          label={t('weddingForm.replyBy')}
+          hint={t('weddingForm.replyByHint')}
+          marked={wedding}
+          clearLabel={t('weddingForm.noReplyBy')}
+        />
+        <FormText {...name} name="contactName" label={t('weddingForm.contactName')} />
+        <FormText
+          control={control}
+          name="contactPhone"
+          keyboardType="phone-pad"
+          label={t('weddingForm.contactPhone')}
+          hint={t('weddingForm.contactHint')}
+        />
+      </FormSection>
+      <RowGroup>
+        <Row
+          icon="color-palette-outline"
+          title={t('more.CardDesign')}
+          description={card.filter(Boolean).join(' · ')}
+          onPress={() => navigation.navigate('CardDesign')}
+        />
+      </RowGroup>
+      <FormSection title={t('weddingForm.hindi')} hint={t('weddingForm.hindiHint')}>
+        <FormText {...name} name="partnerAHindi" label={inHindi(t('weddingForm.partnerA'))} />
+        <FormText {...name} name="partnerBHindi" label={inHindi(t('weddingForm.partnerB'))} />
+        <FormText {...name} name="cityHindi" label={inHindi(t('weddingForm.city'))} />
+        {eventNames.map((event, index) => (
+          <FormText {...name} key={event.id} name={`eventNames.${index}.nameHindi`} label={inHindi(event.name)} />
+        ))}
+      </FormSection>
+      <MealChoicesSection />
+      <ModerationSection />
+      {wedding.role === 'owner' && (
         <RowGroup>
-          <Row
-            icon="color-palette-outline"
-            title={t('more.CardDesign')}
-            description={card.filter(Boolean).join(' · ')}
-            onPress={() => navigation.navigate('CardDesign')}
-          />
+          <DeleteWeddingRow wedding={wedding} />
         </RowGroup>
-        <FormSection title={t('weddingForm.hindi')} hint={t('weddingForm.hindiHint')}>
-          <FormText {...name} name="partnerAHindi" label={inHindi(t('weddingForm.partnerA'))} />
-          <FormText {...name} name="partnerBHindi" label={inHindi(t('weddingForm.partnerB'))} />
-          <FormText {...name} name="cityHindi" label={inHindi(t('weddingForm.city'))} />
-          {eventNames.map((event, index) => (
-            <FormText {...name} key={event.id} name={`eventNames.${index}.nameHindi`} label={inHindi(event.name)} />
-          ))}
-        </FormSection>
-        <MealChoicesSection />
-        <ModerationSection />
-        {wedding.role === 'owner' && (
-          <RowGroup>
-            <DeleteWeddingRow wedding={wedding} />
-          </RowGroup>
-        )}
-      </Screen>
-    </FormProvider>
+      )}
+    </FormScreen>
   );
 }
 
