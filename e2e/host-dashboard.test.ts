@@ -1,4 +1,6 @@
+import type { NewWedding } from '@wedding/contract/schemas/weddings';
 import type { Page } from 'playwright-core';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import {
   accessibilityFaults,
@@ -22,8 +24,8 @@ const site = await siteForFile({ now });
 const { server } = site;
 const dates = { startDate: '2027-02-12', endDate: '2027-02-14' };
 
-async function weddingUnderWay(names = {}) {
-  const host = await hostWithWedding(server, { ...dates, ...names });
+async function weddingUnderWay(details: Partial<NewWedding> = {}) {
+  const host = await hostWithWedding(server, { ...dates, ...details });
   await host.patch(`/weddings/${host.wedding.id}`, { city: 'Jaipur', cityHindi: 'जयपुर' });
   const sangeet = await addEvent(host, { nameHindi: 'संगीत', mealsOn: true, dressCode: 'Indo-western' });
   const asha = await signedInGuest(host);
@@ -46,7 +48,7 @@ test('a new wedding is led through its steps as they are done', async () => {
   await screenshot(page, 'host-dashboard-steps');
   await host.patch(`/weddings/${host.wedding.id}`, { cardDesign: 'peacock' });
   await button(steps, 'Start sending').waitFor();
-  await host.post(`/guests/${guest.id}/sent`);
+  await host.post(`/guests/${guest.id}/sent`, { inviteCode: guest.inviteCode });
   await sees(page, '1 of 1 invite sent');
   await seesNo(page, 'Your next step');
   await button(page, "Remind those who haven't replied").click();
@@ -83,7 +85,8 @@ test('counts change live, say what they count, and open their guests', async () 
 
   await host.post(`/guests/${asha.guest.id}/revoke`);
   await button(page, 'Sangeet, Attending: 0 people').waitFor();
-  await page.context().setOffline(true);
+  await page.route('**/*', (route) => route.abort());
+  await farhan.put(rsvp, { status: 'declined' });
   await sees(page, 'Offline — showing saved info');
   await button(page, 'Sangeet, Maybe: 2 people').waitFor();
 });
@@ -100,6 +103,26 @@ test('check-ins and song requests arrive live during an event', async () => {
   await screenshot(page, 'host-dashboard-desktop');
   await page.getByTestId('openSongRequests').click();
   await sees(page, 'Gallan Goodiyaan');
+});
+
+test('photos and circle requests that wait for a host are counted live', async () => {
+  const { host, asha } = await weddingUnderWay({ moderationOn: true });
+  const circle = await host.post<{ id: string }>('/circles', { name: "Nani's family", requestable: true });
+  const page = await site.hostPhone(host);
+  await sees(page.getByTestId('pendingPhotos'), '0');
+  const photo = sharp({ create: { width: 40, height: 30, channels: 3, background: 'orange' } }).jpeg();
+  const upload = new FormData();
+  upload.set('kind', 'photo');
+  upload.set('file', new Blob([new Uint8Array(await photo.toBuffer())]), 'haldi.jpg');
+  await asha.post('/media', upload);
+  await sees(page.getByTestId('pendingPhotos'), '1');
+  await asha.post(`/circles/${circle.id}/request`);
+  await sees(page.getByTestId('pendingCircleRequests'), '1');
+  await page.getByTestId('pendingCircleRequests').click();
+  await page.waitForURL(/manage-circles/);
+  await button(page, 'Back').click();
+  await page.getByTestId('pendingPhotos').click();
+  await page.waitForURL(/moderation/);
 });
 
 test('a dashboard that fails to load says so, and loads on a retry', async () => {

@@ -103,7 +103,7 @@ export function EventTallyCard({ event, tally, mealChoices }: Props) {
               />
             </View>
           ))}
-      <View className="-mx-3 flex-row flex-wrap justify-between border-t border-line py-1">
+      <View className="-mx-4 flex-row flex-wrap justify-between border-t border-line p-1">
         <Button
           compact
           kind="text"

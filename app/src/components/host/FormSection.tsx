@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useTextScale } from '../../services/textScale';
 import { Card } from '../ui/Card';
 import { Txt } from '../ui/Txt';
 
@@ -20,12 +21,13 @@ export function FormSection({ title, hint, children }: { title: string; hint?: s
 
 /** Two short fields side by side, or one above the other where the text leaves no room. */
 export function FieldPair({ children }: { children: ReactNode }) {
-  // A browser enlarges rem, and a phone reports its text size as fontScale.
-  const isLargeText = useWindowDimensions().fontScale > 1.2;
+  const flexBasis = 144 * useTextScale();
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-4">
       {Children.map(children, (field) => (
-        <View className={`max-w-full grow ${isLargeText ? 'basis-full' : 'basis-[9rem]'}`}>{field}</View>
+        <View className="max-w-full grow" style={{ flexBasis }}>
+          {field}
+        </View>
       ))}
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Tally } from '@wedding/contract/schemas/dashboard';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
+import { useCramped } from '../../hooks/useCramped';
 import { useLanguage } from '../../i18n';
 import { formatTimeSpan } from '../../i18n/dates';
 import { eventName } from '../../i18n/names';
@@ -19,6 +20,7 @@ export function HostEventCard({ event, tally }: { event: WeddingEvent; tally?: T
   const { t } = useTranslation();
   const language = useLanguage();
   const { navigate } = useNavigation();
+  const cramped = useCramped();
   const name = eventName(event, language);
   const eventId = event.id;
   const invites = tally && invitesIn(tally);
@@ -40,7 +42,7 @@ export function HostEventCard({ event, tally }: { event: WeddingEvent; tally?: T
         onPress={() => navigate('EventEditor', { eventId })}
         className="flex-row items-start gap-3 p-4 pb-3 active:bg-gulalTint"
       >
-        <EventDisc type={event.type} />
+        {!cramped && <EventDisc type={event.type} />}
         <View className="flex-1 items-start gap-1">
           <Txt variant="section" className="max-w-full">
             {name}
@@ -59,7 +61,7 @@ export function HostEventCard({ event, tally }: { event: WeddingEvent; tally?: T
         </View>
         <Icon name="create-outline" color={palette.muted} />
       </Pressable>
-      <View className="mx-1 flex-row flex-wrap border-t border-line py-1">
+      <View className="flex-row flex-wrap border-t border-line p-1">
         {action(t('events.chooseGuests'), () => navigate('EventGuests', { eventId }))}
         {event.type === 'sangeet' && action(t('events.lineup'), () => navigate('Lineup', { eventId }))}
         {action(t('events.duplicate'), () => navigate('EventEditor', { copyOf: eventId }))}

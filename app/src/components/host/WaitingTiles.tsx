@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Dashboard } from '@wedding/contract/schemas/dashboard';
+import { useCramped } from '../../hooks/useCramped';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Txt } from '../ui/Txt';
@@ -16,14 +17,15 @@ const tiles = [
 export function WaitingTiles({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const cramped = useCramped();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className={`gap-2 ${cramped ? '' : 'flex-row'}`}>
       {tiles.map(([name, icon, route]) => (
         <Card
           key={name}
           flush
           testID={name}
-          className="max-w-full grow basis-[5.25rem] items-center px-2 py-2.5"
+          className={`items-center px-2 py-2.5 ${cramped ? '' : 'flex-1'}`}
           onPress={() => navigate(route)}
         >
           <View className="flex-row items-center gap-2">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Dashboard } from '@wedding/contract/schemas/dashboard';
 import type { Wedding } from '@wedding/contract/schemas/weddings';
+import { useCramped } from '../../hooks/useCramped';
 import { useGuestShortcuts } from '../../hooks/useGuestShortcuts';
 import { useNow } from '../../hooks/useNow';
 import { useLanguage } from '../../i18n';
@@ -22,6 +23,7 @@ export function WeddingHero({ wedding, dashboard }: { wedding: Wedding; dashboar
   const language = useLanguage();
   const { navigate } = useNavigation();
   const { showGuests } = useGuestShortcuts();
+  const cramped = useCramped();
   const { startDate, endDate } = wedding;
   const couple = coupleNames(wedding, language);
   const today = venueDayAt(useNow(60_000), dashboard.serverTime);
@@ -57,7 +59,7 @@ export function WeddingHero({ wedding, dashboard }: { wedding: Wedding; dashboar
             {stage()}
           </Txt>
           <Txt
-            variant={couple.length > longCouple ? 'heading' : 'couple'}
+            variant={cramped ? 'section' : couple.length > longCouple ? 'heading' : 'couple'}
             role="heading"
             aria-level={1}
             maxFontSizeMultiplier={1.3}

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { defaultTimeZone } from '@wedding/contract/choices';
 import type { Wedding } from '@wedding/contract/schemas/weddings';
 import { createWedding, useWeddingsToOpen } from '../../api/hostWedding';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { AccountRows } from '../../components/host/AccountRows';
 import {
   CoupleSection,
   DatesSection,
@@ -12,13 +12,12 @@ import {
 } from '../../components/host/WeddingBasics';
 import { WeddingRows } from '../../components/host/WeddingRows';
 import { LanguageChoice } from '../../components/settings/LanguageChoice';
-import { SignOutRow } from '../../components/settings/SignOutRow';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { Row, RowGroup, SectionTitle } from '../../components/ui/Rows';
+import { SectionTitle } from '../../components/ui/Rows';
 import { Txt } from '../../components/ui/Txt';
 import { useServerForm } from '../../hooks/useServerForm';
-import { openWedding, switchRole, useSession } from '../../store/session';
+import { openWedding, useSession } from '../../store/session';
 
 const blankWedding: WeddingBasics = {
   partnerA: '',
@@ -54,8 +53,6 @@ function ExistingWeddings() {
 /** A host with no wedding has no More tab, so its account rows stand here. */
 function Account() {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const isAlsoGuest = useSession(({ guest }) => guest !== null);
   const phone = useSession(({ host }) => host?.phone);
   return (
     <>
@@ -63,19 +60,7 @@ function Account() {
       <Txt variant="secondary">{t('weddings.joinHint', { phone })}</Txt>
       <SectionTitle>{t('tabs.Settings')}</SectionTitle>
       <LanguageChoice />
-      <RowGroup>
-        <Row
-          icon="key-outline"
-          title={t(isAlsoGuest ? 'more.switchToGuest' : 'entry.haveCode')}
-          onPress={() => (isAlsoGuest ? switchRole('guest') : navigate('EnterCode'))}
-        />
-        <SignOutRow
-          label={t('more.signOut')}
-          question={t('more.signOutQuestion')}
-          consequence={t('more.signOutConsequence')}
-        />
-        <Row destructive icon="trash-outline" title={t('settings.deleteData')} onPress={() => navigate('DeleteData')} />
-      </RowGroup>
+      <AccountRows />
     </>
   );
 }

@@ -18,11 +18,11 @@ import { SectionTitle } from '../../components/ui/Rows';
 import { Loaded } from '../../components/ui/States';
 import { useGuestShortcuts } from '../../hooks/useGuestShortcuts';
 import { allQueries } from '../../utils/allQueries';
+import { isWorthReminding } from '../../utils/hostProgress';
 
 function Overview({ wedding, events, dashboard }: { wedding: Wedding; events: WeddingEvent[]; dashboard: Dashboard }) {
   const { t } = useTranslation();
   const { showGuests, sendToAll } = useGuestShortcuts();
-  const { invites } = dashboard;
   const hasGuests = dashboard.guestCount > 0;
   return (
     <>
@@ -31,11 +31,11 @@ function Overview({ wedding, events, dashboard }: { wedding: Wedding; events: We
       <NextStep wedding={wedding} dashboard={dashboard} />
       {hasGuests && (
         <InviteProgress
-          counts={invites}
+          counts={dashboard.invites}
           onSendNext={() => sendToAll('invite')}
           onPickStatus={(inviteStatus) => showGuests({ inviteStatus })}
         >
-          {invites.sent + invites.opened > 0 && (
+          {isWorthReminding(dashboard, events) && (
             <Button
               compact
               kind="outline"

@@ -10,7 +10,8 @@ import { RoundButton } from '../../components/ui/RoundButton';
 import { SectionTitle } from '../../components/ui/Rows';
 import { EmptyState, Loaded } from '../../components/ui/States';
 import { useLanguage } from '../../i18n';
-import { formatDay, venueDay } from '../../i18n/dates';
+import { formatDay } from '../../i18n/dates';
+import { groupByDay } from '../../utils/guestSchedule';
 
 export function EventsScreen() {
   const { t } = useTranslation();
@@ -39,12 +40,16 @@ export function EventsScreen() {
             />
           ) : (
             <>
-              {events.map((event, index) => (
-                <Fragment key={event.id}>
-                  {!events[index - 1]?.startsAt.startsWith(venueDay(event.startsAt)) && (
-                    <SectionTitle>{formatDay(event.startsAt, 'long', language)}</SectionTitle>
-                  )}
-                  <HostEventCard event={event} tally={tallies?.find(({ eventId }) => eventId === event.id)} />
+              {groupByDay(events).map(([day, eventsOfDay]) => (
+                <Fragment key={day}>
+                  <SectionTitle>{formatDay(day, 'long', language)}</SectionTitle>
+                  {eventsOfDay.map((event) => (
+                    <HostEventCard
+                      key={event.id}
+                      event={event}
+                      tally={tallies?.find(({ eventId }) => eventId === event.id)}
+                    />
+                  ))}
                 </Fragment>
               ))}
               <Button kind="outline" icon="add" {...add} label={t('events.addAnother')} />

@@ -29,7 +29,7 @@ function DetailsForm({ wedding, events }: { wedding: HostedWedding; events: Wedd
   const name = { control, limit: limits.name, autoCapitalize: 'words' } as const;
   const inHindi = (what: string) => t('weddingForm.inHindi', { what });
   const card = [
-    t(`weddingForm.designs.${wedding.cardDesign}`),
+    t(`cardDesign.designs.${wedding.cardDesign}`),
     t(`languages.${wedding.cardLanguage}`),
     t(wedding.inviteMessage ? 'weddingForm.ownMessage' : 'weddingForm.standardMessage'),
     wedding.cardLine && `“${wedding.cardLine}”`,
