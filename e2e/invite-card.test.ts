@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { cardDesigns, languages } from '@wedding/contract/choices';
+import { limits } from '@wedding/contract/limits';
 import { findInviteCode } from '@wedding/contract/rules/invite-code';
 import type { Guest } from '@wedding/contract/schemas/guests';
 import type { HostedWedding } from '@wedding/contract/schemas/weddings';
@@ -33,14 +34,14 @@ async function sentCard(host: TestHost, guest: Guest, name: string, context?: Br
   await mkdir('e2e/screenshots', { recursive: true });
   await writeFile(`e2e/screenshots/card-${name}.png`, png);
 
-  const { format, width, height } = await sharp(png).metadata();
+  const { format, width } = await sharp(png).metadata();
   expect(format).toBe('png');
   expect(width).toBeGreaterThanOrEqual(1080);
   expect(png.length).toBeLessThan(1_000_000);
   expect(await qrAfterMessenger(png)).toBe(guest.inviteUrl);
   expect(findInviteCode(text ?? '')).toBe(guest.inviteCode);
   expect(await clippedText(page)).toEqual([]);
-  return { page, sharing, png, height, card: page.getByRole('img', { name: /^Invitation card/ }) };
+  return { page, sharing, png, card: page.getByRole('img', { name: /^Invitation card/ }) };
 }
 
 const looks = cardDesigns.flatMap((cardDesign) => languages.map((cardLanguage) => ({ cardDesign, cardLanguage })));
@@ -88,6 +89,20 @@ test('the card holds long names, a full line from the host and 12 functions', as
   expect(name).toHaveLength(60);
   const { card } = await sentCard(host, await addGuest(host, { name }), 'long', { deviceScaleFactor: 3 });
   for (const words of [name, ...rites, 'Kindly reply by 20 Jan']) expect(await card.textContent()).toContain(words);
+});
+
+test('a card with every text at its limit is still under 1 MB and scans', async () => {
+  const words = (length: number) => 'Shrimati Rajeshwari Devi Chaturvedi '.repeat(4).slice(0, length);
+  const name = words(limits.name);
+  const { host, mehendi } = await jaipurWedding(site, {
+    partnerA: name,
+    partnerB: name,
+    cardLine: words(limits.cardLine),
+  });
+  await addRites(host, Array<string>(9).fill(name));
+  await host.patch(`/events/${mehendi.id}`, { name });
+  const { card } = await sentCard(host, await addGuest(host, { name }), 'limits');
+  expect(await card.textContent()).toContain('Shrimati Rajeshwari Devi Chaturvedi…');
 });
 
 test('past 12 functions the card says how many more there are', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Text, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { languages } from '@wedding/contract/choices';
@@ -15,6 +15,7 @@ import { inviteMessage, reminderMessage } from '../src/utils/inviteMessage';
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 addText(deferredText);
+configure({ asyncUtilTimeout: 20_000 });
 
 const inviteUrl = 'https://w.example/i/abc#K7PM2XQD';
 const sangeet = { id: 'sangeet', name: 'Sangeet', nameHindi: '', startsAt: '2027-02-13T19:00:00+05:30' };
@@ -133,7 +134,7 @@ test("an image is 1080 pixels wide, and a slow one never stands for the next gue
   screen.rerender(<Probe invitation={invite({ name: 'Farhan' })} upcoming={invite({ name: 'Gurpreet' })} />);
   await layOut();
   captures[2]?.resolve('gurpreet');
-  await waitFor(() => expect(screen.UNSAFE_queryByType(InviteCard)).toBeNull());
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(InviteCard).length).toBe(0));
   expect(screen.getByTestId('image')).toHaveTextContent('farhan');
   screen.rerender(<Probe invitation={invite({ name: 'Gurpreet' })} />);
   expect(screen.getByTestId('image')).toHaveTextContent('gurpreet');

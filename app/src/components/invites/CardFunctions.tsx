@@ -5,6 +5,16 @@ import type { Invitation } from '../../utils/invitation';
 import { CardText, useCardUnits } from './CardText';
 
 const mostRoomyRows = 5;
+const longestName = 40;
+
+/** At most two lines, cut at a word where there is one. A browser's capture would ignore `numberOfLines`. */
+const shortened = (name: string) =>
+  name.length > longestName
+    ? `${[...name]
+        .slice(0, longestName)
+        .join('')
+        .replace(/\s+\S*$/, '')}…`
+    : name;
 
 export function CardFunctions({ invitation, look }: { invitation: Invitation; look: CardLook }) {
   const { t } = useTranslation();
@@ -17,7 +27,7 @@ export function CardFunctions({ invitation, look }: { invitation: Invitation; lo
       {functions.map(({ name, when }, index) => (
         <View key={index} style={[row, { flexDirection: 'row', alignItems: 'center', gap: units(10) }]}>
           <CardText size={size + 0.5} color={look.couple} style={{ flex: 1, minWidth: 0, textAlign: 'left' }}>
-            {name}
+            {shortened(name)}
           </CardText>
           <CardText size={size - 0.5} color={look.text}>
             {when}

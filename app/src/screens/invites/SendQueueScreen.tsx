@@ -62,7 +62,7 @@ function Queue({ purpose, guests, ...sources }: InviteSources & { purpose: Purpo
         }
       >
         <EmptyState
-          icon="checkmark-done-outline"
+          icon="checkmark-outline"
           message={
             guests.length === 0
               ? t('sending.noGuests')
