@@ -43,8 +43,8 @@ test('rows show answers, meals, notes and check-ins, and follow a reply by readi
   await sees(page, '3 of 5 invites sent');
   for (const fact of [
     'Replied',
-    'Mehendi 2 · Checked in',
-    'Sangeet 3',
+    'Mehendi ×2 · Checked in',
+    'Sangeet ×3',
     '2 Vegetarian, 1 Jain',
     'Nani needs a wheelchair.',
   ]) {
@@ -54,7 +54,7 @@ test('rows show answers, meals, notes and check-ins, and follow a reply by readi
 
   const reads = await onceLive(page, host);
   await asFarhan.put(`/events/${sangeet.id}/rsvp`, { status: 'attending', headcount: 2 });
-  await page.getByRole('button', { name: /^Farhan Qureshi\. Replied.*Sangeet: Attending · 2 people/ }).waitFor();
+  await page.getByRole('button', { name: /^Farhan Qureshi Replied.*Sangeet: Attending · 2 people/ }).waitFor();
   expect(reads).toEqual([`?ids=${farhan.id}`]);
 });
 
@@ -117,6 +117,7 @@ test('a host adds guests one after another, with errors beside their fields', as
   await button(page, 'Save and add another').click();
   await sees(page, 'Vikram Rao added');
   expect(await field(page, 'Name').inputValue()).toBe('');
+  await field(page, 'Name').and(page.locator(':focus')).waitFor();
 
   await field(page, 'Name').fill('Anu Rao');
   await field(page, 'Phone (optional)').fill('9876543210');
@@ -156,7 +157,7 @@ test('a selection is invited to an event, or left out after a warning, with an u
   await sees(page, '3 guests left out of Sangeet');
   expect((await savedGuest(host, asha))?.eventIds).not.toContain(sangeet.id);
   await button(page, 'Undo').click();
-  await sees(guestRow(page, 'Asha'), 'Sangeet 3');
+  await sees(guestRow(page, 'Asha'), 'Sangeet ×3');
 });
 
 test("an event's guests are ticked and saved together", async () => {

@@ -69,7 +69,7 @@ export function expectRows(page: Page, names: string[]): Promise<void> {
     guestRows(page).evaluateAll((rows) =>
       rows
         .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => row.ariaLabel?.split('. ')[0]),
+        .map((row) => row.querySelector('[data-testid="guest-name"]')?.textContent),
     );
   return expect.poll(shownNames).toEqual(names);
 }

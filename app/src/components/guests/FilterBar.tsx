@@ -4,12 +4,12 @@ import { Keyboard, Pressable, ScrollView, View } from 'react-native';
 import { useLanguage } from '../../i18n';
 import type { GuestFilter } from '../../store/guestFilter';
 import { palette } from '../../theme/tokens';
-import { SearchField } from '../forms/TextField';
 import { Chip } from '../ui/Chips';
 import { Icon } from '../ui/Icon';
 import { RoundButton } from '../ui/RoundButton';
 import { Txt } from '../ui/Txt';
 import { FilterSheet, type FilterProps } from './FilterSheet';
+import { GuestSearchField } from './GuestSearchField';
 import { filterParts, type FilterPart } from './guestText';
 
 const quickFilters: GuestFilter[] = [
@@ -62,11 +62,7 @@ export function FilterBar(props: FilterProps) {
     <View className="gap-2.5">
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <SearchField
-            label={t('guestFilter.search')}
-            value={filter.search ?? ''}
-            onChangeText={(search) => onChange({ ...filter, search })}
-          />
+          <GuestSearchField search={filter.search ?? ''} onSearch={(search) => onChange({ ...filter, search })} />
         </View>
         <RoundButton icon="options-outline" label={t('guestFilter.title')} onPress={openSheet} />
       </View>

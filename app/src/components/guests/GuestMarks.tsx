@@ -43,7 +43,7 @@ export function Tick({ checked }: { checked: boolean }) {
   const look = checked ? 'border-sindoor bg-sindoor' : 'border-field bg-surface';
   return (
     <View className="h-11 w-11 items-center justify-center">
-      <View className={`h-7 w-7 items-center justify-center rounded-lg border-2 ${look}`}>
+      <View className={`h-7 w-7 items-center justify-center rounded-[8px] border-2 ${look}`}>
         {checked && <Icon name="checkmark" size={18} color={palette.surface} />}
       </View>
     </View>
@@ -53,16 +53,17 @@ export function Tick({ checked }: { checked: boolean }) {
 interface FactProps {
   icon: IconName;
   color?: string;
-  lines?: number;
+  /** For a list row: smaller, and cut after two lines. */
+  small?: boolean;
   children: string;
 }
 
 /** A small line behind an icon. */
-export function Fact({ icon, color = palette.muted, lines, children }: FactProps) {
+export function Fact({ icon, color = palette.muted, small, children }: FactProps) {
   return (
-    <View className="max-w-full flex-row items-center gap-1.5">
+    <View className={`max-w-full flex-row items-center ${small ? 'gap-1' : 'gap-1.5'}`}>
       <Icon name={icon} size={15} color={color} />
-      <Txt variant="secondary" numberOfLines={lines} className="shrink">
+      <Txt variant={small ? 'caption' : 'secondary'} numberOfLines={small ? 2 : undefined} className="shrink">
         {children}
       </Txt>
     </View>

@@ -8,21 +8,29 @@ import type { Guest } from '@wedding/contract/schemas/guests';
 import type { MealChoice } from '@wedding/contract/schemas/weddings';
 import { eventName } from '../../i18n/names';
 import { palette, shadows } from '../../theme/tokens';
-import { answerFor, checkInFor, rsvpFor, statusOf } from '../../utils/filterGuests';
+import { answerFor, checkInFor, rsvpFor } from '../../utils/filterGuests';
 import { Icon } from '../ui/Icon';
 import { Txt } from '../ui/Txt';
 import { answerIcons, Fact, Initial, StatusPill, Tick } from './GuestMarks';
-import { answerLine, mealsSummary, partyLine, statusLabel } from './guestText';
+import { answerLine, mealsSummary, partyLine } from './guestText';
 
 function EventMark({ guest, eventId, name }: { guest: Guest; eventId: string; name: string }) {
   const headcount = rsvpFor(guest, eventId)?.headcount;
-  const arrived = checkInFor(guest, eventId);
+  const arrived = checkInFor(guest, eventId) ? ` · ${t('guestList.checkedIn')}` : '';
   return (
-    <View className="max-w-full flex-row items-center gap-1">
+    <View
+      role="img"
+      aria-label={`${name}: ${answerLine(guest, eventId)}${arrived}`}
+      className="max-w-full flex-row items-center gap-1"
+    >
       <Icon size={15} {...answerIcons[answerFor(guest, eventId)]} />
       <Txt variant="caption" className="shrink">
-        {headcount ? `${name} ${headcount}` : name}
-        {arrived && <Txt variant="tag" tone="success">{` · ${t('guestList.checkedIn')}`}</Txt>}
+        {headcount ? `${name} ×${headcount}` : name}
+        {arrived ? (
+          <Txt variant="tag" tone="success">
+            {arrived}
+          </Txt>
+        ) : null}
       </Txt>
     </View>
   );
@@ -47,13 +55,14 @@ export const GuestRow = memo(function GuestRow(props: Props) {
   const invitedTo = events.filter(({ id }) => guest.eventIds.includes(id));
   const meals = mealsSummary(guest, invitedTo, mealChoices, language);
   const party = partyLine(guest);
-  const spokenAnswers = invitedTo.map((event) => {
-    const arrived = checkInFor(guest, event.id) ? `, ${t('guestList.checkedIn')}` : '';
-    return `${eventName(event, language)}: ${answerLine(guest, event.id)}${arrived}`;
-  });
 
   const name = (
-    <Txt variant="strong" tone={guest.codeStatus === 'revoked' ? 'muted' : 'ink'} className="max-w-full">
+    <Txt
+      testID="guest-name"
+      variant="strong"
+      tone={guest.codeStatus === 'revoked' ? 'muted' : 'ink'}
+      className={wide ? '' : 'shrink grow basis-[7rem]'}
+    >
       {guest.name}
     </Txt>
   );
@@ -68,13 +77,17 @@ export const GuestRow = memo(function GuestRow(props: Props) {
         </View>
       )}
       {events.length > 0 && guest.eventIds.length === 0 && (
-        <Fact icon="alert-circle-outline" color={palette.warning}>
+        <Fact small icon="alert-circle-outline" color={palette.warning}>
           {t('guestList.noEvents')}
         </Fact>
       )}
-      {meals ? <Fact icon="restaurant-outline">{meals}</Fact> : null}
+      {meals ? (
+        <Fact small icon="restaurant-outline">
+          {meals}
+        </Fact>
+      ) : null}
       {guest.note ? (
-        <Fact icon="chatbubble-ellipses-outline" lines={2}>
+        <Fact small icon="chatbubble-ellipses-outline">
           {guest.note}
         </Fact>
       ) : null}
@@ -86,9 +99,6 @@ export const GuestRow = memo(function GuestRow(props: Props) {
       testID="guest-row"
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
-      aria-label={[guest.name, statusLabel(statusOf(guest)), party, ...spokenAnswers, meals, guest.note]
-        .filter(Boolean)
-        .join('. ')}
       onPress={() => onPress(guest)}
       onLongPress={onLongPress && (() => onLongPress(guest))}
       style={shadows.row}
@@ -97,7 +107,7 @@ export const GuestRow = memo(function GuestRow(props: Props) {
       {checked === undefined ? <Initial name={guest.name} /> : <Tick checked={checked} />}
       {wide ? (
         <>
-          <View className="flex-[3]">
+          <View className="flex-[4]">
             {name}
             <Txt variant="secondary">{party}</Txt>
           </View>
@@ -114,7 +124,7 @@ export const GuestRow = memo(function GuestRow(props: Props) {
         </>
       ) : (
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row flex-wrap items-start justify-between gap-x-2">
             {name}
             <StatusPill guest={guest} />
           </View>

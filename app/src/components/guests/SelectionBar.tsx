@@ -24,7 +24,7 @@ export function SelectionBar({ selected, events }: Props) {
   const { change, busy } = useInvitationChange();
   const [asked, setAsked] = useState<'invite' | 'leaveOut' | null>(null);
   const count = selected.length;
-  const shared = { compact: true, disabled: count === 0, busy, className: 'grow' };
+  const shared = { compact: true, disabled: count === 0, busy, className: 'grow basis-[8rem]' };
 
   const eventRow = (event: WeddingEvent) => {
     const invited = selected.filter(({ eventIds }) => eventIds.includes(event.id)).length;

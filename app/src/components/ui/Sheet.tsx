@@ -5,12 +5,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radii } from '../../theme/tokens';
 import { RoundButton } from './RoundButton';
 import { Txt } from './Txt';
+
+const widest = 600;
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
@@ -26,6 +28,7 @@ interface Props {
 export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -41,16 +44,15 @@ export function Sheet({ title, onClose, children }: Props) {
             handleComponent={null}
             backgroundComponent={null}
             style={{
+              marginHorizontal: Math.max(0, (width - widest) / 2),
+              overflow: 'hidden',
               backgroundColor: palette.sheet,
               borderTopLeftRadius: radii.hero,
               borderTopRightRadius: radii.hero,
             }}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                className="w-full max-w-column gap-3 self-center px-5 pt-2"
-                style={{ paddingBottom: insets.bottom + 20 }}
-              >
+              <View className="gap-3 px-5 pt-2" style={{ paddingBottom: insets.bottom + 20 }}>
                 <View className="h-1 w-10 self-center rounded-full bg-outline" />
                 <View className="flex-row items-center gap-3">
                   <Txt variant="heading" role="heading" aria-level={2} className="flex-1">

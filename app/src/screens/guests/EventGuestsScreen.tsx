@@ -17,12 +17,12 @@ import { Screen } from '../../components/layout/Screen';
 import { EmptyState, Loaded } from '../../components/ui/States';
 import { useInvitationChange } from '../../hooks/useInvitationChange';
 import { useServerForm } from '../../hooks/useServerForm';
-import { useShownGuests } from '../../hooks/useShownGuests';
 import { useLanguage } from '../../i18n';
 import { eventName } from '../../i18n/names';
 import type { ScreenProps } from '../../navigation/types';
 import { notify } from '../../store/feedback';
 import type { GuestFilter } from '../../store/guestFilter';
+import { filterGuests } from '../../utils/filterGuests';
 
 /** Ticks that differ from what is saved, by guest id. Only these are sent, so a co-host's changes stand. */
 type Draft = { ticks: Record<string, boolean> };
@@ -39,7 +39,7 @@ function EventGuests({ event, events, guests, onRefresh }: Props) {
   const navigation = useNavigation();
   const invitations = useInvitationChange();
   const [filter, setFilter] = useState<GuestFilter>({});
-  const shown = useShownGuests(guests, filter);
+  const shown = useMemo(() => filterGuests(guests, filter), [guests, filter]);
   const onlyThisEvent = useMemo(() => [event], [event]);
 
   const form = useServerForm<Draft>({

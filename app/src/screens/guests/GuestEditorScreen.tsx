@@ -18,6 +18,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import type { ScreenProps } from '../../navigation/types';
 import { confirm, notify } from '../../store/feedback';
 import { useGuestFilter } from '../../store/guestFilter';
+import { changedFields } from '../../utils/changedFields';
 
 function NewGuestForm({ events }: { events: WeddingEvent[] }) {
   const { t } = useTranslation();
@@ -64,12 +65,6 @@ function NewGuestForm({ events }: { events: WeddingEvent[] }) {
   );
 }
 
-/** Only what the host touched, so that a co-host's edit of another field stands. */
-const changedValues = (before: GuestValues, after: GuestValues): Partial<GuestValues> =>
-  Object.fromEntries(
-    Object.entries(after).filter(([key, value]) => String(value) !== String(before[key as keyof GuestValues])),
-  );
-
 function EditGuestForm({ guest, events }: { guest: Guest; events: WeddingEvent[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -79,7 +74,7 @@ function EditGuestForm({ guest, events }: { guest: Guest; events: WeddingEvent[]
   const [initial] = useState({ name, phone: phoneDisplay ?? '', side, partySizeMax, eventIds, language });
 
   async function save(values: GuestValues): Promise<Guest | false> {
-    const change = changedValues(initial, values);
+    const change = changedFields(initial, values);
     for (const event of events) {
       if (change.eventIds?.includes(event.id) === false && !(await agreesToLeaveOut(event, [guest]))) return false;
     }

@@ -14,30 +14,34 @@ import { NoMatch } from '../../components/guests/NoMatch';
 import { SelectionBar } from '../../components/guests/SelectionBar';
 import { SendingProgress } from '../../components/guests/SendingProgress';
 import { TickShown } from '../../components/guests/TickShown';
+import { PageTitle } from '../../components/layout/PageTitle';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { Loaded } from '../../components/ui/States';
 import { useGuestSelection } from '../../hooks/useGuestSelection';
-import { useShownGuests } from '../../hooks/useShownGuests';
 import { useLanguage } from '../../i18n';
 import { setGuestFilter, useGuestFilter } from '../../store/guestFilter';
+import { filterGuests } from '../../utils/filterGuests';
 
 const wideFrom = 900;
+/** In a shorter window the title scrolls away, to leave the room to the rows. */
+const tallFrom = 660;
 const noEvents: WeddingEvent[] = [];
 
 export function GuestsScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const wide = useWindowDimensions().width >= wideFrom;
+  const { width, height } = useWindowDimensions();
+  const wide = width >= wideFrom;
   const query = useGuests();
   const events = useEvents().data ?? noEvents;
   const filter = useGuestFilter();
-  const shown = useShownGuests(query.data, filter);
   const { ids: selectedIds, mark, start, stop } = useGuestSelection();
 
   const guests = useMemo(() => query.data ?? [], [query.data]);
+  const shown = useMemo(() => filterGuests(guests, filter), [guests, filter]);
   const active = useMemo(() => guests.filter(({ codeStatus }) => codeStatus === 'active'), [guests]);
   const selected = useMemo(() => selectedIds && guests.filter(({ id }) => selectedIds.has(id)), [guests, selectedIds]);
 
@@ -58,19 +62,6 @@ export function GuestsScreen() {
     return revoked > 0 ? `${people} · ${t('guestList.revokedCount', { revoked })}` : people;
   }
 
-  const brief = !wide && Boolean(filter.search);
-  const progress = !selected && <SendingProgress {...{ guests, shown, events, filter, brief }} />;
-  const header = (
-    <View className={`px-5 pb-2.5 pt-1 ${wide ? 'flex-row-reverse items-end gap-5' : 'gap-2.5'}`}>
-      {!brief && progress && <View className={wide ? 'flex-1' : ''}>{progress}</View>}
-      <View className={`gap-2.5 ${wide ? 'flex-1' : ''}`}>
-        <FilterBar filter={filter} events={events} shownCount={shown.length} onChange={setGuestFilter} />
-        {brief && progress}
-        {selected && <TickShown count={shown.length} onTick={(ticked) => mark(shown, ticked)} />}
-      </View>
-    </View>
-  );
-
   const titleAction = (
     <View className="-mr-3 max-w-full flex-row flex-wrap">
       {!selected && (
@@ -84,15 +75,39 @@ export function GuestsScreen() {
       />
     </View>
   );
+  const hasGuests = guests.length > 0;
+  const title = {
+    title: selected ? t('guestList.selected') : t('tabs.Guests'),
+    ...(hasGuests && { count: (selected ?? active).length, subtitle: summary(), titleAction }),
+  };
+  const titleScrolls = hasGuests && height < tallFrom;
+
+  const brief = !wide && Boolean(filter.search);
+  const progress = <SendingProgress {...{ guests, shown, events, filter, brief }} />;
+  const header = (
+    <View className="gap-3 px-5 pb-2.5 pt-1">
+      {titleScrolls && <PageTitle {...title} />}
+      <View className={wide ? 'flex-row-reverse items-end gap-5' : 'gap-2.5'}>
+        {!brief && <View className={wide ? 'flex-1' : ''}>{progress}</View>}
+        <View className={`gap-2.5 ${wide ? 'flex-1' : ''}`}>
+          <FilterBar filter={filter} events={events} shownCount={shown.length} onChange={setGuestFilter} />
+          {brief && progress}
+        </View>
+      </View>
+    </View>
+  );
+  const footer = hasGuests && selected && (
+    <>
+      <TickShown count={shown.length} onTick={(ticked) => mark(shown, ticked)} />
+      <SelectionBar selected={selected} events={events} />
+    </>
+  );
 
   return (
     <Screen
       list
       wide
-      title={selected ? t('guestList.selected') : t('tabs.Guests')}
-      count={guests.length > 0 ? (selected ?? active).length : undefined}
-      subtitle={guests.length > 0 ? summary() : undefined}
-      titleAction={(selected || guests.length > 0) && titleAction}
+      {...(!titleScrolls && title)}
       left={
         <RoundButton
           icon="download-outline"
@@ -107,7 +122,7 @@ export function GuestsScreen() {
           onPress={() => navigation.navigate('GuestEditor')}
         />
       }
-      footer={selected && <SelectionBar selected={selected} events={events} />}
+      footer={footer}
     >
       <Loaded query={query}>
         {(all) =>

@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchField } from '../forms/TextField';
+
+const settleMs = 60;
+
+/** A key redraws only this field. The list follows a moment later, so typing never waits for rows. */
+export function GuestSearchField({ search, onSearch }: { search: string; onSearch: (search: string) => void }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState<string | null>(null);
+  const settle = useEffectEvent((text: string) => {
+    onSearch(text);
+    setTyped((newest) => (newest === text ? null : newest));
+  });
+  useEffect(() => {
+    if (typed === null) return;
+    const timer = setTimeout(() => settle(typed), settleMs);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  return <SearchField label={t('guestFilter.search')} value={typed ?? search} onChangeText={setTyped} />;
+}
