@@ -12,17 +12,18 @@ export interface GuestFilter {
   answer?: RsvpStatus | 'noReply' | 'checkedIn';
 }
 
-const useStore = create<{ filter: GuestFilter; ready: boolean }>(() => ({ filter: {}, ready: false }));
+const useStore = create<{ filter: GuestFilter }>(() => ({ filter: {} }));
 
 const storageKey = () => `${identityOf(useSession.getState())}guest-filter`;
 
 async function restore(): Promise<void> {
-  const key = storageKey();
-  useStore.setState({ filter: {}, ready: false });
-  const filter = await AsyncStorage.getItem(key)
+  const meanwhile = {};
+  useStore.setState({ filter: meanwhile });
+  const filter = await AsyncStorage.getItem(storageKey())
     .then((saved) => JSON.parse(saved ?? '{}') as GuestFilter)
     .catch(() => ({}));
-  if (key === storageKey() && !useStore.getState().ready) useStore.setState({ filter, ready: true });
+  // A filter that was set, or a wedding that was opened, during the read comes first.
+  if (useStore.getState().filter === meanwhile) useStore.setState({ filter });
 }
 
 void restore();
@@ -34,7 +35,7 @@ useSession.subscribe((now, before) => {
 export const useGuestFilter = (): GuestFilter => useStore((state) => state.filter);
 
 export function setGuestFilter(filter: GuestFilter): void {
-  useStore.setState({ filter, ready: true });
+  useStore.setState({ filter });
   // On a full disk the filter still holds until the app closes.
   AsyncStorage.setItem(storageKey(), JSON.stringify(filter)).catch(() => undefined);
 }

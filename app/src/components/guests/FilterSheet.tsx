@@ -25,7 +25,7 @@ export function FilterSheet({ filter, events, shownCount, onChange, onClose }: F
   const language = useLanguage();
 
   function group<Key extends FilterPart['key']>(key: Key, choices: Choice<GuestFilter[Key]>[], hint?: string) {
-    const label = t(`guestFilter.${key as FilterPart['key']}`);
+    const label = t(`guestFilter.${key}`);
     return (
       <Field label={label} hint={hint}>
         <ChipChoice<GuestFilter[Key] | undefined>

@@ -5,6 +5,7 @@ import type { Guest } from '@wedding/contract/schemas/guests';
 import { useWedding } from '../../api/wedding';
 import { useLanguage } from '../../i18n';
 import type { GuestFilter } from '../../store/guestFilter';
+import { ListCell } from '../ui/ListCell';
 import { GuestRow } from './GuestRow';
 
 const idOf = ({ id }: Guest) => id;
@@ -57,6 +58,7 @@ export function GuestList(props: Props) {
       data={guests}
       keyExtractor={idOf}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={unanchored}

@@ -61,7 +61,7 @@ export const GuestRow = memo(function GuestRow(props: Props) {
       testID="guest-name"
       variant="strong"
       tone={guest.codeStatus === 'revoked' ? 'muted' : 'ink'}
-      className={wide ? '' : 'shrink grow basis-[7rem]'}
+      className={wide ? '' : 'min-w-0 max-w-full shrink grow basis-[7rem]'}
     >
       {guest.name}
     </Txt>

@@ -27,6 +27,8 @@ function NewGuestForm({ events }: { events: WeddingEvent[] }) {
   const { side = 'bride' } = useGuestFilter();
   const scroll = useRef<ScrollView>(null);
   const addsAnother = useRef(false);
+  // New fields for each guest, so that the name takes the focus again.
+  const [added, setAdded] = useState(0);
   const eventIds = events.filter(({ audience }) => audience === 'everyone').map(({ id }) => id);
 
   const form = useServerForm<GuestValues, Guest>({
@@ -36,10 +38,10 @@ function NewGuestForm({ events }: { events: WeddingEvent[] }) {
       const sendNow = { label: t('guestDetail.send'), onPress: () => navigation.navigate('SendInvite', { guestId }) };
       notify(t('guestEditor.added', { name }), addsAnother.current ? undefined : sendNow);
       if (!addsAnother.current) return navigation.goBack();
-      form.setFocus('name');
       // Guests are mostly entered family by family, so the side, events and language stay.
       form.reset({ ...form.getValues(), name: '', phone: '', partySizeMax: 1 });
       scroll.current?.scrollTo({ y: 0 });
+      setAdded(added + 1);
     },
   });
   const submit = (another: boolean) => {
@@ -53,7 +55,7 @@ function NewGuestForm({ events }: { events: WeddingEvent[] }) {
       scrollRef={scroll}
       footer={<FormSubmit label={t('guestEditor.save')} form={{ ...form, submit: () => submit(false) }} />}
     >
-      <GuestFields isNew control={form.control} events={events} onNameDone={() => form.setFocus('phone')} />
+      <GuestFields key={added} isNew control={form.control} events={events} onNameDone={() => form.setFocus('phone')} />
       <Button
         kind="outline"
         icon="person-add-outline"
