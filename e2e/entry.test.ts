@@ -128,6 +128,18 @@ test('leaving the wedding wipes the phone, and Back does not return to it', asyn
   await sees(page, 'Namaste, and welcome');
 });
 
+test('a screen keeps its address through reloads, and has a way back', async () => {
+  const page = await site.guestPhone(await addGuest(await hostWithWedding(server)));
+  await page.goto('/app/my-qr');
+  await sees(page, 'Show this at the entrance');
+  await page.reload();
+  await sees(page, 'Show this at the entrance');
+  await button(page, 'Back').click();
+  await sees(page, 'Namaste, Asha');
+  await page.reload();
+  await sees(page, 'Namaste, Asha');
+});
+
 test('a guest signs in as a host too, moves between the two, and signs out', async () => {
   const host = await hostWithWedding(server);
   const page = await site.guestPhone(await addGuest(host));

@@ -17,7 +17,7 @@ import {
 import { choose, expectRows, guestRow } from './support/guest-list';
 import { answer } from './support/guest-schedule';
 import { publicSite } from './support/invites';
-import { pickDay } from './support/pickers';
+import { pickDay, typeTime } from './support/pickers';
 import { qrAfterMessenger, recordSharing } from './support/sharing';
 
 const now = '2027-01-06T10:00:00+05:30';
@@ -74,6 +74,8 @@ test('checks 3 and 11, from an empty system: a host invites, the guest replies, 
 
   await button(host, 'Add an event').click();
   await choose(host, 'radio', 'Sangeet');
+  await typeTime(host, 'Starts', '7:00 PM');
+  await typeTime(host, 'Ends', '1:00 AM');
   await field(host, 'Venue').fill('Garden lawns');
   await button(host, 'Save event').click();
 
@@ -84,7 +86,7 @@ test('checks 3 and 11, from an empty system: a host invites, the guest replies, 
   await button(host, 'Save guest').click();
   await openTab(host, 'Guests');
   await guestRow(host, 'Asha Sharma').click();
-  await button(host, 'Send invite').click();
+  await button(host.getByRole('main'), 'Send invite').click();
   await button(host, 'Send card on WhatsApp').click();
   const { text: message = '' } = await sharing.next();
   await host.goto('/app/dashboard');

@@ -1,6 +1,4 @@
 import {
-  getPathFromState,
-  getStateFromPath,
   NavigationContainer,
   useNavigationContainerRef,
   type LinkingOptions,
@@ -52,9 +50,7 @@ function layOut(sessions: Sessions) {
   const linking: LinkingOptions<AnyRoutes> = {
     enabled: usesAddressBar,
     prefixes: [],
-    config: { initialRouteName: start.name, screens },
-    getPathFromState: (state, config) => `/app${getPathFromState(state, config)}`,
-    getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/app/, ''), config),
+    config: { path: 'app', initialRouteName: start.name, screens },
   };
   return { start, pushed, linking };
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { FunctionComponent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { useUnreadAnnouncements } from '../hooks/useUnreadAnnouncements';
@@ -47,13 +48,14 @@ const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 function Tabs({ tabs, badges }: { tabs: TabEntry[]; badges?: Partial<Record<TabName, number>> }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const look: BottomTabNavigationOptions = {
     headerShown: false,
     tabBarActiveTintColor: palette.sindoor,
     tabBarInactiveTintColor: palette.muted,
     tabBarLabelPosition: 'below-icon',
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 17, fontWeight: '700', marginHorizontal: -5 },
+    tabBarLabelStyle: { fontSize: width < 360 ? 10 : 11, lineHeight: 17, fontWeight: '700', marginHorizontal: -5 },
     tabBarStyle: { height: 60 + bottom, paddingTop: 3, justifyContent: 'center' },
   };
   return (

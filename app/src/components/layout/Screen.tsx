@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode, type Ref } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,14 +31,16 @@ export function Screen({ children, left, right, footer, list, wide, onRefresh, s
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
-  const isPushed = navigation.getState()?.type === 'stack';
+  const isPushed = !useContext(BottomTabBarHeightContext);
+  const { key } = useRoute();
+  const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-column'}`;
 
   const refresh = () => {
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
   };
-  const back = isPushed && navigation.canGoBack() && (
+  const back = isPushed && !isFirst && (
     <RoundButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
   );
 

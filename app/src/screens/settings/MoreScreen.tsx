@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useHostedWedding } from '../../api/wedding';
+import { AccountRows } from '../../components/host/AccountRows';
 import { Screen } from '../../components/layout/Screen';
 import { LanguageChoice } from '../../components/settings/LanguageChoice';
-import { SignOutRow } from '../../components/settings/SignOutRow';
 import { Row, RowGroup, SectionTitle } from '../../components/ui/Rows';
-import { switchRole, useSession } from '../../store/session';
 
 const sections = [
   {
@@ -34,7 +33,6 @@ const sections = [
 export function MoreScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const isAlsoGuest = useSession(({ guest }) => guest !== null);
   return (
     <Screen title={t('tabs.More')} subtitle={useHostedWedding().data?.title}>
       {sections.flatMap(({ title, rows }) => [
@@ -60,18 +58,8 @@ export function MoreScreen() {
           description={t('more.WeddingsHint')}
           onPress={() => navigate('Weddings')}
         />
-        <Row
-          icon="key-outline"
-          title={t(isAlsoGuest ? 'more.switchToGuest' : 'entry.haveCode')}
-          onPress={() => (isAlsoGuest ? switchRole('guest') : navigate('EnterCode'))}
-        />
-        <SignOutRow
-          label={t('more.signOut')}
-          question={t('more.signOutQuestion')}
-          consequence={t('more.signOutConsequence')}
-        />
-        <Row destructive icon="trash-outline" title={t('settings.deleteData')} onPress={() => navigate('DeleteData')} />
       </RowGroup>
+      <AccountRows />
     </Screen>
   );
 }
