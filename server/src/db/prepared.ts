@@ -5,6 +5,11 @@ class Placeholder {
   constructor(readonly name: string | symbol) {}
 }
 
+/** A database that runs compiled queries itself, without the half-dozen promises of Kysely's executor. */
+export interface Direct {
+  runDirectly<Row>(sql: string, parameters: readonly unknown[]): { rows: Row[] };
+}
+
 /**
  * A query for a hot path, built and compiled once. `build` gets placeholders in place of values,
  * so it may only pass them on as parameters, never look at them.
@@ -13,11 +18,12 @@ export function prepared<Values extends object, Row>(build: (db: Db, values: Val
   const placeholders = new Proxy({} as Values, { get: (_target, name) => new Placeholder(name) });
   const compiled: Partial<Record<Db['engine'], CompiledQuery<Row>>> = {};
 
-  return async (db: Db, values: Values): Promise<Row[]> => {
+  return async (db: Db & Partial<Direct>, values: Values): Promise<Row[]> => {
     const query = (compiled[db.engine] ??= build(db, placeholders).compile());
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (db.runDirectly?.<Row>(query.sql, parameters) ?? (await db.executeQuery<Row>({ ...query, parameters })))
+      .rows;
   };
 }

@@ -1,24 +1,34 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type DatabaseConnection } from 'kysely';
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type QueryResult,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Db, Tables } from './database';
 import { groupCommit } from './group-commit';
+import type { Direct } from './prepared';
+
+type Run = (sql: string, parameters: readonly unknown[]) => QueryResult<never>;
+
+const statementsOf = (file: Sqlite.Database) =>
+  new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (text) => file.prepare(text) });
+
+const execute = (statement: Sqlite.Statement, parameters: readonly unknown[]): QueryResult<never> =>
+  statement.reader
+    ? { rows: statement.all(parameters) as never[] }
+    : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
 
 /** Kysely's own driver prepares each statement anew and queues on a mutex. This one does neither. */
-function queriesOn(file: Sqlite.Database): Db {
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (text) => file.prepare(text) });
+function queriesThrough(run: Run): Db & Direct {
   const unsupported = () => {
     throw new Error('Transactions belong to database.write(), and streams are not supported.');
   };
   const connection: DatabaseConnection = {
-    executeQuery<Row>({ sql, parameters }: { sql: string; parameters: readonly unknown[] }) {
-      const statement = statements.memo(sql);
-      return Promise.resolve(
-        statement.reader
-          ? { rows: statement.all(parameters) as Row[] }
-          : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) },
-      );
-    },
+    executeQuery: ({ sql, parameters }) => Promise.resolve(run(sql, parameters)),
     streamQuery: unsupported,
   };
   const nothing = () => Promise.resolve();
@@ -38,10 +48,9 @@ function queriesOn(file: Sqlite.Database): Db {
       }),
     },
   });
-  return Object.assign(kysely, { engine: 'sqlite' as const });
+  return Object.assign(kysely, { engine: 'sqlite' as const, runDirectly: run });
 }
 
-/** Reads have a connection of their own, so they never see a write that is still open. */
 export function openSqlite(path: string): Database {
   const writer = new Sqlite(path);
   writer.pragma('journal_mode = WAL');
@@ -51,10 +60,20 @@ export function openSqlite(path: string): Database {
   writer.pragma('secure_delete = ON');
   writer.pragma('temp_store = MEMORY');
   const reader = new Sqlite(path, { readonly: true });
-  const { write, drained } = groupCommit(writer, queriesOn(writer));
+  const [onWriter, onReader] = [statementsOf(writer), statementsOf(reader)];
+  const { write, drained } = groupCommit(
+    writer,
+    queriesThrough((sql, parameters) => execute(onWriter.memo(sql), parameters)),
+  );
 
   return {
-    read: queriesOn(reader),
+    // A read must not see a write that is still open. Between writes it borrows the writer's connection,
+    // because each commit empties the page cache of every other.
+    read: queriesThrough((sql, parameters) => {
+      const statement = (writer.inTransaction ? onReader : onWriter).memo(sql);
+      if (!statement.readonly) throw new Error('Writes belong to database.write().');
+      return execute(statement, parameters);
+    }),
     write,
     async close() {
       await drained();

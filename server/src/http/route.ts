@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
 import { z } from 'zod';
+import { compressLarge } from './compression';
 import type { Access, Callers } from './gate';
 
 type ParamNames<Url extends string> = Url extends `${string}:${infer Rest}`
@@ -14,7 +15,7 @@ type Parsed<Given extends Schema> = Given extends z.ZodType ? z.output<Given> : 
 /** A reply that is JSON already. It skips the check against the response schema, which is slow on large replies. */
 export class JsonText<Value> {
   declare readonly value: Value;
-  constructor(readonly text: string) {}
+  constructor(readonly text: string | Buffer) {}
 
   static of<Value>(value: Value): JsonText<Value> {
     return new JsonText(JSON.stringify(value));
@@ -69,6 +70,7 @@ export function route<
     method,
     url,
     config: { access },
+    onSend: compressLarge,
     schema: {
       summary,
       security: access === 'public' ? [] : [{ session: [] }],

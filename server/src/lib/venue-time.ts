@@ -1,28 +1,37 @@
 import { TZDate, tzName, tzOffset } from '@date-fns/tz';
 import { LRUCache } from 'lru-cache';
-import { MINUTE } from './clock';
+import { MINUTE, SECOND } from './clock';
 
-/** Zones change their offset only on the quarter hour. */
+/** Zones change their offset only on the quarter hour, and by whole quarters. */
 const QUARTER_HOUR = 15 * MINUTE;
 
-// Asking Intl for an offset costs more than the rest of a schedule request.
-const offsets = new LRUCache<string, LRUCache<number, { shift: number; suffix: string }>>({
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+// Asking Intl for an offset, or a Date for its text, costs more than the rest of a schedule request.
+const quarters = new LRUCache<string, LRUCache<number, { hour: string; minute: number; offset: string }>>({
   max: 100,
   memoMethod: (timeZone) =>
     new LRUCache({
       max: 10_000,
       memoMethod: (quarter) => {
-        const minutes = Math.round(tzOffset(timeZone, new Date(quarter * QUARTER_HOUR)));
-        const shift = minutes * MINUTE;
-        return { shift, suffix: (minutes < 0 ? '-' : '+') + new Date(Math.abs(shift)).toISOString().slice(11, 16) };
+        const start = quarter * QUARTER_HOUR;
+        const shift = Math.round(tzOffset(timeZone, new Date(start)) / 15) * QUARTER_HOUR;
+        const wallClock = new Date(start + shift);
+        return {
+          hour: wallClock.toISOString().slice(0, 14),
+          minute: wallClock.getUTCMinutes(),
+          offset: (shift < 0 ? '-' : '+') + new Date(Math.abs(shift)).toISOString().slice(11, 16),
+        };
       },
     }),
 });
 
 /** ISO 8601 with the zone's offset, such as 2027-02-14T19:00:00+05:30. */
 export function toVenueTime(epochMs: number, timeZone: string): string {
-  const { shift, suffix } = offsets.memo(timeZone).memo(Math.floor(epochMs / QUARTER_HOUR));
-  return new Date(epochMs + shift).toISOString().slice(0, 19) + suffix;
+  const quarter = Math.floor(epochMs / QUARTER_HOUR);
+  const { hour, minute, offset } = quarters.memo(timeZone).memo(quarter);
+  const seconds = Math.floor((epochMs - quarter * QUARTER_HOUR) / SECOND);
+  return `${hour}${twoDigits(minute + Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}${offset}`;
 }
 
 export const toVenueTimeOrNull = (epochMs: number | null, timeZone: string): string | null =>

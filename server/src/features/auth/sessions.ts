@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Db, Tx } from '../../db/database';
+import type { Tx } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { digest, randomToken } from '../../lib/random';
 
@@ -56,10 +56,4 @@ export async function userIdFor(tx: Tx, phone: string, now: number): Promise<str
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
-}
-
-export async function hostPhones(db: Db, userIds: string[]): Promise<Map<string, string>> {
-  if (userIds.length === 0) return new Map();
-  const users = await db.selectFrom('users').select(['id', 'phone']).where('id', 'in', userIds).execute();
-  return new Map(users.map(({ id, phone }) => [id, phone]));
 }

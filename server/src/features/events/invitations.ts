@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { flag, type Flag } from '../../db/columns';
-import type { Db, Tx } from '../../db/database';
+import type { Db, Tables, Tx } from '../../db/database';
+import { packRows } from '../../db/packed';
 import { prepared } from '../../db/prepared';
 import type { EventRow } from '../../db/tables/core';
 import { chunksOf } from '../../lib/lists';
@@ -24,6 +25,16 @@ export const eventsOpenTo = <Event extends EventAudience>(
 export const guestIsInvited = sql<boolean>`coalesce(
   (select "invited" = 1 from "invitationExceptions" where "guestId" = "guests"."id" and "eventId" = "events"."id"),
   "events"."audience" = 'everyone')`;
+
+/** For a query that has `guests` in scope. */
+export const packedExceptions = (db: Db) =>
+  packRows(
+    db,
+    expressionBuilder<Tables, 'guests'>()
+      .selectFrom('invitationExceptions')
+      .select(['eventId', 'invited'])
+      .whereRef('guestId', '=', 'guests.id'),
+  ).as('exceptions');
 
 const exceptionsOf = prepared((db, { guestId }: { guestId: string }) =>
   db.selectFrom('invitationExceptions').select(['eventId', 'invited']).where('guestId', '=', guestId),

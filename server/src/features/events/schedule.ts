@@ -1,12 +1,16 @@
 import type { List } from '@wedding/contract/schemas/common';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { Db } from '../../db/database';
+import { packRows, unpack } from '../../db/packed';
+import { prepared } from '../../db/prepared';
 import type { EventRow } from '../../db/tables/core';
 import type { GuestCaller } from '../../http/gate';
 import { JsonText } from '../../http/route';
+import { keptJson } from '../../lib/kept-json';
+import { found } from '../../lib/refusal';
 import { toRsvp } from '../rsvps/present';
-import { answersOf } from '../rsvps/queries';
-import { eventsOfGuest } from './invitations';
+import { answersOfEachGuest } from '../rsvps/queries';
+import { eventsOpenTo, packedExceptions } from './invitations';
 import { toEvent } from './present';
 
 /** An event's JSON up to its `rsvp`, which is the same for every guest. It lasts as long as its snapshot. */
@@ -18,16 +22,26 @@ function openingOf(event: EventRow, timeZone: string): string {
   return opening;
 }
 
+const findPlans = prepared((db, { guestId }: { guestId: string }) =>
+  db
+    .selectFrom('guests')
+    .select([packedExceptions(db), packRows(db, answersOfEachGuest).as('answers')])
+    .where('guests.id', '=', guestId),
+);
+
 /** The guest's events with their answers: the most frequent read of all. */
 export async function scheduleOf(
   db: Db,
   { wedding, events, guest }: GuestCaller,
 ): Promise<JsonText<List<WeddingEvent>>> {
-  const theirs = await eventsOfGuest(db, events, guest.id);
-  const answers = await answersOf(db, { guestId: guest.id });
-  const items = theirs.map((event) => {
-    const answer = answers.find(({ eventId }) => eventId === event.id);
-    return `${openingOf(event, wedding.timeZone)}${JSON.stringify(answer ? toRsvp(guest.id, answer, wedding) : null)}}`;
+  const plans = found((await findPlans(db, { guestId: guest.id }))[0]);
+  const json = keptJson(`schedule ${guest.id}`, [wedding.revision, plans.exceptions, plans.answers], () => {
+    const answers = unpack(plans.answers);
+    const items = eventsOpenTo(events, unpack(plans.exceptions)).map((event) => {
+      const answer = answers.find(({ eventId }) => eventId === event.id);
+      return `${openingOf(event, wedding.timeZone)}${JSON.stringify(answer ? toRsvp(guest.id, answer, wedding) : null)}}`;
+    });
+    return `{"items":[${items.join()}]}`;
   });
-  return new JsonText(`{"items":[${items.join()}]}`);
+  return new JsonText(json);
 }

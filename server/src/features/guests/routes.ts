@@ -3,9 +3,9 @@ import { guest, guestChange, guestListQuery, newGuest } from '@wedding/contract/
 import { guestView, noteForHosts } from '@wedding/contract/schemas/sessions';
 import type { Feature } from '../../context';
 import { createOnce } from '../../http/create-once';
-import { JsonText, route } from '../../http/route';
+import { route } from '../../http/route';
 import { addGuest, changeGuest, regenerateCode, removeGuest, revokeCode, updateGuest } from './guests';
-import { guestById, guestPage } from './list';
+import { guestById, guestPageJson } from './list';
 import { toGuestView } from './present';
 import { readGuest } from './queries';
 
@@ -24,9 +24,9 @@ export const guestRoutes: Feature = (app, context) => {
     access: 'host',
     query: guestListQuery,
     response: listOf(guest),
-    async handler({ caller, query }) {
+    handler({ caller, query }) {
       const ids = query.ids?.split(',').filter((id) => uuid.safeParse(id).success);
-      return JsonText.of(await guestPage(context, caller, { cursor: query.cursor, ids }));
+      return guestPageJson(context, caller, { cursor: query.cursor, ids });
     },
   });
 
