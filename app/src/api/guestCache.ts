@@ -24,7 +24,7 @@ export const guestsQuery = queryOptions({
 
 const { queryKey } = guestsQuery;
 
-const rereadGuests = (client: QueryClient): Promise<void> => client.invalidateQueries({ queryKey, exact: true });
+export const rereadGuests = (client: QueryClient): Promise<void> => client.invalidateQueries({ queryKey, exact: true });
 
 /** Puts `fresh` in the place of the guests with these ids. Other rows keep their identity, so they don't redraw. */
 export function replaceGuests(client: QueryClient, ids: readonly string[], fresh: readonly Guest[]): void {

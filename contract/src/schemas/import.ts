@@ -87,6 +87,8 @@ const importRow = inviteFields.extend({
   line: z.int(),
   action: z.enum(['add', 'update', 'unchanged', 'skip']),
   problems: z.array(rowProblem),
+  /** In a preview: the phone spaced for reading. */
+  phoneDisplay: z.string().optional(),
   /** With `update` and `unchanged`: the stored guest whom the row describes. */
   guestId: z.string().optional(),
   /** With `update`: the stored value of each field that changes. */

@@ -57,6 +57,7 @@ test('of a landline and a mobile the mobile is kept, and of two mobiles the firs
       mobile,
       fc.constantFrom('/', ' / ', ', ', ';', '\n', ' or ', ' ::: ', ' +91'),
       (first, second, between) => {
+        fc.pre(first !== second);
         expect(read(first + between + second)).toEqual([`+91${first}`, 'phone_several']);
         expect(read(`01123456789${between}${second}`)).toEqual([`+91${second}`, 'phone_several']);
       },

@@ -25,7 +25,7 @@ export const preview = (host: Client, content: Content, options?: ImportOptions)
 export const importList = (host: Client, content: Content, options?: ImportOptions) =>
   host.post<ImportResult>('/guests/import', listForm(content, options));
 
-export async function refusalOf(host: Client, content: Content, options?: ImportOptions) {
+export async function refusalOf(host: Client, content: Content, options?: ImportOptions): Promise<ErrorReply> {
   const { status, body } = await host.send<ErrorReply>('POST', '/guests/import', listForm(content, options));
   return { status, ...body };
 }

@@ -112,7 +112,7 @@ export async function readEntries(table: Table, { events, sides, columns }: Read
   const titleSide = table.top
     .flatMap(({ cells }) => (cells.filter(Boolean).length === 1 ? (ownSide(cells.join(' ')) ?? []) : []))
     .at(-1);
-  let sectionSide = titleSide ?? ownSide(table.name);
+  let sectionSide: Side | undefined = titleSide ?? ownSide(table.name);
   let readEntry = entryReader(table.columns, events);
 
   /** Headings further down start a list of their own, perhaps in another order. */

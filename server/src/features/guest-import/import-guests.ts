@@ -5,11 +5,13 @@ import { isSupportedCountry } from 'libphonenumber-js/max';
 import type { Context } from '../../context';
 import { lockRow, type Db, type Tx } from '../../db/database';
 import { chunksOf } from '../../lib/lists';
+import { spacePhone } from '../../lib/phone';
 import { invalidField, Refusal } from '../../lib/refusal';
 import { setInvitations } from '../events/invitations';
 import { addGuests, updateGuest } from '../guests/guests';
 import { readEvents, type WeddingSnapshot } from '../weddings/snapshot';
 import type { Invite } from './invites';
+import { visitPaced } from './pace';
 import { planImport } from './plan';
 import { lockGuests, readStoredGuests } from './queries';
 import { readGuestList } from './read-list';
@@ -44,8 +46,13 @@ const resultOf = ({ sheets, country, defaultSide }: ReadList, rows: ImportRow[])
   defaultSide,
 });
 
-export const previewImport = async ({ db }: Context, list: ReadList): Promise<ImportResult> =>
-  resultOf(list, await planAgainstStored(db.read, list));
+export async function previewImport({ db }: Context, list: ReadList): Promise<ImportResult> {
+  const rows = await planAgainstStored(db.read, list);
+  await visitPaced(rows, (row) => {
+    if (row.phone) row.phoneDisplay = spacePhone(row.phone);
+  });
+  return resultOf(list, rows);
+}
 
 async function applyChanges({ live }: Context, tx: Tx, weddingId: string, rows: ImportRow[]): Promise<void> {
   const changed = rows.flatMap((row) => (row.action === 'update' && row.guestId ? { ...row, id: row.guestId } : []));

@@ -55,7 +55,7 @@ function readPhoneCell(cell: string, country: CountryCode, callingCode: string):
   const text = unformat(cell.slice(0, longestCell));
   if (text === null) return { problems: [rowProblem('phone_digits_lost', cell)] };
   const found = numbersIn(text, (digits) => readPhone(international(digits, callingCode), country));
-  if (found.length > 1)
+  if (new Set(found).size > 1)
     return { value: found.find(isMobile) ?? found[0], problems: [rowProblem('phone_several', cell)] };
   if (found[0]) return { value: found[0], problems: [] };
   const foreign = withPlusRestored(text, country);
