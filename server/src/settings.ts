@@ -14,6 +14,8 @@ export interface Settings {
   smsGateway?: { url: string; token?: string };
   trustProxy: string[];
   requestsPerMinute: number;
+  /** The phone builds that may open invite links. */
+  phoneApp: { id: string; appleTeamId?: string; androidCertificates: string[] };
 }
 
 export const isLoopback = (host: string): boolean => /^((.+\.)?localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/i.test(host);
@@ -26,6 +28,17 @@ const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or h
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])], {
   error: 'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
 });
+
+const certificate = z
+  .string()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must list SHA-256 fingerprints, each 32 hex pairs with colons between');
+const commaList = (entry: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((list) => list.split(',').map((text) => text.trim()))
+    .pipe(z.array(entry))
+    .default([]);
 
 const variables = z
   .object({
@@ -46,12 +59,17 @@ const variables = z
       .optional(),
     SMS_GATEWAY_URL: webAddress.optional(),
     SMS_GATEWAY_TOKEN: z.string().optional(),
-    TRUST_PROXY: z
-      .string()
-      .transform((list) => list.split(',').map((entry) => entry.trim()))
-      .pipe(z.array(proxy))
-      .default([]),
+    TRUST_PROXY: commaList(proxy),
     REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(30_000),
+    APP_ID: z
+      .string()
+      .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must look like com.example.wedding')
+      .default('app.weddingcompanion'),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters or digits')
+      .optional(),
+    ANDROID_CERT_SHA256: commaList(certificate),
   })
   .refine((env) => env.PUBLIC_URL ?? isLoopback(env.HOST), {
     path: ['PUBLIC_URL'],
@@ -79,5 +97,6 @@ export function readSettings(environment: Environment): Settings {
     smsGateway: env.SMS_GATEWAY_URL ? { url: env.SMS_GATEWAY_URL, token: env.SMS_GATEWAY_TOKEN } : undefined,
     trustProxy: env.TRUST_PROXY,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    phoneApp: { id: env.APP_ID, appleTeamId: env.APPLE_TEAM_ID, androidCertificates: env.ANDROID_CERT_SHA256 },
   };
 }

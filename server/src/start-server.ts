@@ -1,7 +1,9 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { inProcessBus } from './adapters/live-bus';
 import { diskMediaStore } from './adapters/media-store';
+import { postgresBus } from './adapters/postgres-bus';
 import { RecordingPush, type PushChannel } from './adapters/push';
 import { gatewaySms, loggingSms, type SmsSender } from './adapters/sms';
 import type { Context } from './context';
@@ -52,11 +54,11 @@ async function createContext(options: ServerOptions): Promise<Context> {
   const { clock = Date, log = (line) => void process.stdout.write(line) } = options;
   const settings = readSettings(options.env);
   const db = await openDatabase(settings);
-  const bus = inProcessBus();
   const logError: Context['logError'] = (error, during) => {
     const { message, code, stack } = error as NodeJS.ErrnoException;
     log(`${JSON.stringify({ time: new Date(clock.now()), level: 'error', during, message, code, stack })}\n`);
   };
+  const bus = settings.databaseUrl ? await postgresBus(settings.databaseUrl, logError) : inProcessBus();
   return {
     settings,
     publicUrl: settings.publicUrl ?? '',
@@ -72,6 +74,14 @@ async function createContext(options: ServerOptions): Promise<Context> {
     jobs: new Jobs(db, clock, logError),
     logError,
   };
+}
+
+async function checkMediaDir({ mediaDir }: Settings): Promise<void> {
+  await mkdir(mediaDir, { recursive: true, mode: 0o700 })
+    .then(() => access(mediaDir, constants.W_OK))
+    .catch(({ message }: Error) => {
+      throw new StartupError(`Cannot write to MEDIA_DIR: ${message}`);
+    });
 }
 
 async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
@@ -101,14 +111,18 @@ async function drain(app: FastifyInstance): Promise<void> {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const context = await createContext(options);
   let app: FastifyInstance | undefined;
-  async function close(): Promise<void> {
+  let closing: Promise<void> | undefined;
+  async function shutDown(): Promise<void> {
     if (app) await drain(app);
     await context.jobs.stop();
     await context.bus.close();
     await context.db.close();
   }
 
+  const close = () => (closing ??= shutDown());
+
   try {
+    await checkMediaDir(context.settings);
     app = await buildServer(context);
     const url = await listen(app, context.settings);
     context.publicUrl ||= url;

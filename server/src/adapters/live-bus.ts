@@ -1,4 +1,5 @@
 import type { LiveMessage } from '@wedding/contract/live';
+import type { Tx } from '../db/database';
 
 export interface LiveAudience {
   hosts?: boolean;
@@ -15,17 +16,24 @@ export type LiveSignal =
 
 /** Carries signals to the sockets of every server process. */
 export interface LiveBus {
-  /** Never throws: the write that it reports has already been committed. */
-  publish(signal: LiveSignal): void;
+  /** Subscribers get the signal once the write has been committed, and never if it is rolled back. */
+  publish(tx: Tx, signal: LiveSignal): void;
   subscribe(listener: (signal: LiveSignal) => void): void;
+  /** False while the signals of other processes are being missed. */
+  isConnected(): boolean;
+  onDisconnect(listener: () => void): void;
   close(): Promise<void>;
 }
 
-export function inProcessBus(): LiveBus {
+export function inProcessBus(): LiveBus & { deliver(signal: LiveSignal): void } {
   const listeners: ((signal: LiveSignal) => void)[] = [];
+  const deliver = (signal: LiveSignal) => listeners.forEach((listener) => listener(signal));
   return {
-    publish: (signal) => listeners.forEach((listener) => listener(signal)),
+    deliver,
+    publish: (tx, signal) => tx.afterCommit(() => deliver(signal)),
     subscribe: (listener) => void listeners.push(listener),
+    isConnected: () => true,
+    onDisconnect: () => {},
     close: () => Promise.resolve(),
   };
 }

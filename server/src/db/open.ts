@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { StartupError } from '../lib/startup-error';
@@ -51,4 +51,19 @@ export async function openDatabase({ databaseUrl, dataDir }: Pick<Settings, 'dat
       `Cannot open the database in ${databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'}: ${message || code}`,
     );
   }
+}
+
+export async function withDatabase<Result>(
+  place: Parameters<typeof openDatabase>[0],
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const db = await openDatabase(place);
+  return work(db).finally(() => db.close());
+}
+
+/** For commands that read an installation, where making an empty one would hide a wrong DATA_DIR. */
+export function requireSqliteFile(dataDir: string): string {
+  const path = sqlitePath(dataDir);
+  if (!existsSync(path)) throw new StartupError(`There is no database at ${path}. Set DATA_DIR to its folder.`);
+  return path;
 }

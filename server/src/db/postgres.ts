@@ -1,7 +1,12 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../lib/clock';
-import type { Database, Tables } from './database';
+import type { Database, Tables, Tx } from './database';
+
+export type PostgresTx = Tx & {
+  /** Runs as the last part of this write. */
+  beforeCommit(step: () => Promise<unknown>): void;
+};
 
 export function openPostgres(connectionString: string): Database {
   // Times, counts and sums all fit a JavaScript number, but pg returns them as strings.
@@ -9,7 +14,13 @@ export function openPostgres(connectionString: string): Database {
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10 * SECOND });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  });
   // A lost connection fails its query and leaves the pool. Unheard, its error event would end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
@@ -22,7 +33,13 @@ export function openPostgres(connectionString: string): Database {
     async write(work) {
       const effects: (() => void)[] = [];
       const afterCommit = (effect: () => void) => void effects.push(effect);
-      const result = await db.transaction().execute((tx) => work(Object.assign(tx, { engine, afterCommit })));
+      const lastSteps: (() => Promise<unknown>)[] = [];
+      const beforeCommit: PostgresTx['beforeCommit'] = (step) => void lastSteps.push(step);
+      const result = await db.transaction().execute(async (tx) => {
+        const outcome = await work(Object.assign(tx, { engine, afterCommit, beforeCommit }));
+        for (const step of lastSteps) await step();
+        return outcome;
+      });
       for (const effect of effects) effect();
       return result;
     },

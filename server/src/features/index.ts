@@ -1,4 +1,5 @@
 import type { Feature } from '../context';
+import { appLinks } from './app-links';
 import { authRoutes } from './auth/routes';
 import { calendarRoutes } from './calendar/routes';
 import { dashboardRoutes } from './dashboard/routes';
@@ -28,5 +29,6 @@ export const features: Feature[] = [
   liveRoutes,
   weddingDayFeatures,
   momentsFeatures,
+  appLinks,
   webRoutes,
 ];

@@ -1,13 +1,12 @@
-import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
-import { join } from 'node:path';
 import { limits } from '@wedding/contract/limits';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { withUpload } from '../../src/features/media/uploads';
 import { HOUR } from '../../src/lib/clock';
-import { hostWithWedding, signedInGuest, type Client, type TestHost } from '../support';
+import { hostWithWedding, signedInGuest } from '../support';
+import { filesOf, startUpload } from '../support/half-sent';
 import { serverForFile } from '../support/use-server';
 import {
   download,
@@ -20,12 +19,9 @@ import {
   picture,
   share,
   smallPhoto,
-  weddingFolder,
 } from './support';
 
 const server = await serverForFile();
-const filesOf = (host: TestHost) =>
-  foldersOf(host).flatMap((folder) => readdirSync(join(weddingFolder(host), folder), { encoding: 'utf8' }));
 
 test('a photo is stored upright, within 2048 px, as a JPEG with no metadata', async () => {
   const host = await hostWithWedding(server);
@@ -141,21 +137,6 @@ test("parallel uploads can't pass a guest's allowance, and deleting makes room",
   expect((await asha.send('POST', '/media', mediaForm())).status).toBe(200);
 });
 
-/** Sends most of a photo, and waits until that part is on the server's disk. */
-async function startUpload(host: TestHost, person: Client) {
-  const encoded = new Response(formOf({ kind: 'photo', file: padded(smallPhoto, 200_000) }));
-  const body = Buffer.from(await encoded.arrayBuffer());
-  const headers = { ...person.headers, 'content-type': encoded.headers.get('content-type') ?? '' };
-  const upload = request(`${server.url}/media`, { method: 'POST', headers }).on('error', () => {});
-  upload.write(body.subarray(0, -1000));
-  await expect.poll(() => filesOf(host), { timeout: 30_000 }).toEqual(['incoming-file']);
-  const finish = () =>
-    new Promise((resolve) =>
-      upload.on('response', (reply) => resolve(reply.resume().statusCode)).end(body.subarray(-1000)),
-    );
-  return { finish, breakOff: () => upload.destroy() };
-}
-
 test('a body declared larger than any upload is refused before it is sent', async () => {
   const host = await hostWithWedding(server);
   const headers = { ...host.headers, 'content-type': 'multipart/form-data; boundary=x', 'content-length': 2 ** 30 };
@@ -169,14 +150,14 @@ test('a body declared larger than any upload is refused before it is sent', asyn
 
 test('an upload that is broken off leaves no file', async () => {
   const host = await hostWithWedding(server);
-  (await startUpload(host, host)).breakOff();
+  (await startUpload(server.url, host)).breakOff();
   await expect.poll(() => foldersOf(host), { timeout: 30_000 }).toEqual([]);
 });
 
 test('an invite revoked during an upload stores nothing', async () => {
   const host = await hostWithWedding(server);
   const asha = await signedInGuest(host);
-  const upload = await startUpload(host, asha);
+  const upload = await startUpload(server.url, host, asha);
   await host.post(`/guests/${asha.guest.id}/revoke`);
   expect(await upload.finish()).toBe(403);
   expect(foldersOf(host)).toEqual([]);

@@ -22,6 +22,11 @@ export class Client {
     return new Client(this.url, { ...this.headers, ...headers });
   }
 
+  /** The same session, calling another server. */
+  at(url: string): Client {
+    return new Client(url, this.headers);
+  }
+
   /** `body` is sent as JSON, or as multipart if it is a FormData. */
   async send<Body = ErrorReply>(method: string, path: string, body?: unknown): Promise<Reply<Body>> {
     const isJson = body !== undefined && !(body instanceof FormData);

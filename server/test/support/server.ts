@@ -34,6 +34,8 @@ export interface TestServer {
   logLines: string[];
   /** Calls with no session. */
   stranger: Client;
+  /** Stops and leaves the data, for a process or a command to take over. */
+  stop(): Promise<void>;
   /** Stops and starts again on the same data and port. */
   restart(): Promise<void>;
   /** Stops and removes the data. */
@@ -74,6 +76,7 @@ export async function startTestServer(
     push,
     logLines,
     stranger: new Client(url),
+    stop: () => running.close(),
     async restart() {
       await running.close();
       running = await start(new URL(url).port);

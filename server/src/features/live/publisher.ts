@@ -7,12 +7,12 @@ export class LivePublisher {
   constructor(private readonly bus: LiveBus) {}
 
   send(tx: Tx, weddingId: string, to: LiveAudience, message: LiveMessage): void {
-    tx.afterCommit(() => this.bus.publish({ weddingId, to, message }));
+    this.bus.publish(tx, { weddingId, to, message });
   }
 
   /** Closes sockets with `accessEndedCloseCode`: in one wedding, or in all. */
   end(tx: Tx, end: LiveEnding, weddingId?: string): void {
-    tx.afterCommit(() => this.bus.publish({ weddingId, end }));
+    this.bus.publish(tx, { weddingId, end });
   }
 
   /** Tells the hosts and the guest's own phones. */

@@ -6,14 +6,19 @@ import { Refusal } from '../../lib/refusal';
 import { Sockets } from './sockets';
 
 const HEARTBEAT = 30 * SECOND;
+/** The standard close code for "try again later". */
+const TRY_AGAIN = 1013;
 
 export const liveRoutes: Feature = (app, { db, bus }) => {
   const sockets = new Sockets();
   bus.subscribe((signal) => sockets.deliver(signal));
+  // A socket may now miss a message or its own revocation. Its app reconnects through the gate and reads again.
+  bus.onDisconnect(() => app.websocketServer.clients.forEach((socket) => socket.close(TRY_AGAIN)));
   const heartbeat = setInterval(() => sockets.heartbeat(), HEARTBEAT).unref();
   app.addHook('onClose', () => clearInterval(heartbeat));
 
   app.get('/ws', { websocket: true, config: { access: 'member', tokenInQuery: true } }, async (socket, request) => {
+    if (!bus.isConnected()) return socket.close(TRY_AGAIN);
     const caller = request.caller as MemberCaller;
     const { sessionId, wedding } = caller;
     sockets.add({
