@@ -1,15 +1,18 @@
-import { existsSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
+import { firebaseFiles } from './firebase-files';
 
 const appId = process.env.APP_ID ?? 'app.weddingcompanion';
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const linkHost = serverUrl?.startsWith('https://') ? new URL(serverUrl).host : undefined;
 const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
-const ifPresent = (file: string) => (existsSync(file) ? file : undefined);
-const firebaseAndroid = ifPresent('./google-services.json');
-const firebaseIos = ifPresent('./GoogleService-Info.plist');
-const hasFirebase = Boolean(firebaseAndroid && firebaseIos);
+const hasFirebase = firebaseFiles !== undefined;
+/** Firebase's iOS libraries link as static frameworks only when CocoaPods, not Swift's package manager, supplies them. */
+const firebasePlugins: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
+];
 
 const cameraPermission = 'The camera scans invite and check-in codes, and takes photos for Moments.';
 const microphonePermission = 'The microphone records the sound of videos that you take for Moments.';
@@ -25,8 +28,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
-    googleServicesFile: firebaseIos,
-    infoPlist: { LSApplicationQueriesSchemes: ['whatsapp'], CFBundleLocalizations: ['en', 'hi'] },
+    googleServicesFile: firebaseFiles?.ios,
+    infoPlist: { CFBundleLocalizations: ['en', 'hi'] },
   },
   android: {
     package: appId,
@@ -34,8 +37,8 @@ const config: ExpoConfig = {
       foregroundImage: './assets/icon-foreground.png',
       backgroundImage: './assets/icon-background.png',
     },
-    googleServicesFile: firebaseAndroid,
-    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    googleServicesFile: firebaseFiles?.android,
+    blockedPermissions: ['android.permission.WRITE_CONTACTS', 'android.permission.SYSTEM_ALERT_WINDOW'],
     intentFilters: linkHost
       ? [
           {
@@ -53,7 +56,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     'expo-notifications',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',
     'react-native-compressor',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: '#FAF4F2' }],
@@ -69,7 +72,7 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     ['react-native-share', { ios: ['whatsapp'], android: ['com.whatsapp', 'com.whatsapp.w4b'] }],
-    ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+    ...(hasFirebase ? firebasePlugins : []),
   ],
 };
 

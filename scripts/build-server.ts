@@ -1,17 +1,3 @@
-// Bundles the server and the contract into dist/server/cli.js. Dependencies stay in node_modules.
-import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
+import { bundleServer } from './bundle-server';
 
-await build({
-  absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-  entryPoints: ['server/src/cli.ts'],
-  outfile: 'dist/server/cli.js',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  packages: 'external',
-  alias: { '@wedding/contract': './contract/src' },
-  banner: { js: '#!/usr/bin/env node' },
-  logLevel: 'warning',
-});
+await bundleServer('server');

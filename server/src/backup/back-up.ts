@@ -2,7 +2,7 @@ import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { rename, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { sql } from 'kysely';
+import Sqlite from 'better-sqlite3';
 import { diskMediaStore, type MediaStore } from '../adapters/media-store';
 import type { Database, Db } from '../db/database';
 import { requireSqliteFile, sqlitePath, withDatabase } from '../db/open';
@@ -19,8 +19,16 @@ interface Tally {
 }
 
 /** Writes the database as it is at one instant into a SQLite file, holding up no writer. */
-async function takeSnapshot(live: Db, dataDir: string): Promise<void> {
-  if (live.engine === 'sqlite') return void (await sql`vacuum into ${sqlitePath(dataDir)}`.execute(live));
+async function takeSnapshot(settings: Settings, live: Db, dataDir: string): Promise<void> {
+  if (live.engine === 'sqlite') {
+    const file = new Sqlite(sqlitePath(settings.dataDir), { readonly: true });
+    try {
+      file.prepare('vacuum into ?').run(sqlitePath(dataDir));
+    } finally {
+      file.close();
+    }
+    return;
+  }
   await withDatabase({ dataDir }, async (copy) => {
     const tables = await tablesIn(copy.read);
     const instant = live.transaction().setIsolationLevel('repeatable read');
@@ -66,7 +74,7 @@ export async function backUp(settings: Settings, file: string): Promise<Tally> {
       pipeline(bytes, createWriteStream(unfinished, { flags: 'a', mode: 0o600, flush: true }));
 
     await withDatabase(settings, async ({ read: live }) => {
-      await takeSnapshot(live, dataDir);
+      await takeSnapshot(settings, live, dataDir);
       await withDatabase({ dataDir }, async (snapshot) => {
         tally.weddings = (await snapshot.read.selectFrom('weddings').select('id').execute()).length;
         await append(mediaEntries(live, snapshot, diskMediaStore(settings.mediaDir), tally));

@@ -5,11 +5,11 @@ import type { Environment } from '../../src/settings';
 import { Client } from './client';
 import type { TestServer } from './server';
 
-const cli = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
+const cli = fileURLToPath(new URL('../../../dist/test/cli.js', import.meta.url));
 
-/** Runs `wedding-companion` from source, with these settings and no others. Serving needs the web build. */
+/** Runs `wedding-companion` with these settings and no others. Serving needs the web build. */
 function launch(args: string[], env: Environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', cli, ...args], { env });
+  const child = spawn(process.execPath, [cli, ...args], { env });
   const printed = { out: '', errors: '' };
   child.stdout.setEncoding('utf8').on('data', (text: string) => (printed.out += text));
   child.stderr.setEncoding('utf8').on('data', (text: string) => (printed.errors += text));
