@@ -53,6 +53,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   extra: { hasMapsKey: Boolean(mapsKey), hasFirebase },
   plugins: [
+    // First, or react-native-share's plugin would reset their build properties.
+    ...(hasFirebase ? firebasePlugins : []),
     'expo-font',
     'expo-localization',
     'expo-notifications',
@@ -72,7 +74,6 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     ['react-native-share', { ios: ['whatsapp'], android: ['com.whatsapp', 'com.whatsapp.w4b'] }],
-    ...(hasFirebase ? firebasePlugins : []),
   ],
 };
 

@@ -21,6 +21,17 @@ function readOptions(value: unknown): ImportOptions {
   return parseInput(importOptions, given);
 }
 
+/** Stops at the limit. The plugin's own reader would first wait for the end of a file of any size. */
+async function readFile(file: AsyncIterable<Buffer>): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  let bytes = 0;
+  for await (const chunk of file) {
+    if ((bytes += chunk.length) > limits.importBytes) throw tooLarge();
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
 /** `file` is an uploaded file, or plain text for pasted cells. */
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
   if (!request.isMultipart()) throw new Refusal('import_file_missing');
@@ -28,17 +39,17 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
 
   let bytes: Buffer | undefined;
   let options: unknown = {};
-  const parts = request.parts({ limits: { fileSize: limits.importBytes, fieldSize: limits.importBytes, parts: 5 } });
+  const parts = request.parts({ limits: { fileSize: Infinity, fieldSize: limits.importBytes, parts: 5 } });
   try {
     for await (const part of parts) {
       if (part.type === 'field' && part.valueTruncated) throw tooLarge();
-      const value = part.type === 'file' ? await part.toBuffer() : part.value;
-      if (part.type === 'file' && part.file.truncated) throw tooLarge();
+      const value = part.type === 'file' ? await readFile(part.file) : part.value;
       if (part.fieldname === 'file') bytes = Buffer.isBuffer(value) ? value : Buffer.from(String(value));
       if (part.fieldname === 'options') options = Buffer.isBuffer(value) ? value.toString() : value;
     }
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+    // A browser reads the refusal only once it has sent everything.
+    request.raw.unpipe().resume();
     // Anything else here is a body that is cut short or is not the multipart that it claims to be.
     throw error instanceof Refusal ? error : new Refusal('import_file_missing');
   }
