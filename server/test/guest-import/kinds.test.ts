@@ -33,6 +33,14 @@ describe('text files', () => {
     expect(await read(content)).toEqual(['2 कमला जी | +918123456701 | both | 1']);
   });
 
+  test('a dividing line is no guest, and wide digits count', async () => {
+    expect(await read('Name,Pax\nAsha,３\n*****,\n```')).toEqual([
+      '2 Asha | - | both | 3',
+      '3 skip | no_name',
+      '4 skip | no_name',
+    ]);
+  });
+
   test('commas in a title and a line break in a cell move nothing', async () => {
     expect(await read('Jaipur, February, 2027\nName;Address;Pax\nAsha;"1 MG Road,\nPune";2\nRavi;;3')).toEqual([
       '3 Asha | - | both | 2',

@@ -47,11 +47,16 @@ function nameOf(party: Party): string {
   return together.length > limits.name ? (people[0] ?? '') : together;
 }
 
+/** A line such as ***** or ``` between parts of a list. */
+const divider = /^[\p{P}\s`=~+|]+$/u;
+
 function nameProblem(name: string, isExported: boolean): RowProblemCode | undefined {
   if (!name) return 'no_name';
   if (name.length > limits.name) return 'name_too_long';
+  if (isExported) return undefined;
   // Excel's plain "CSV" writes a question mark for each Hindi letter.
-  return !isExported && /\?\?|\ufffd/.test(name) ? 'name_garbled' : undefined;
+  if (/\?\?|\ufffd/.test(name)) return 'name_garbled';
+  return divider.test(name) ? 'no_name' : undefined;
 }
 
 function readSide(party: Party, sides: SideReader): Reading<Side> {

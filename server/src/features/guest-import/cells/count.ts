@@ -11,6 +11,7 @@ const unitBeforeCount = new RegExp(`${unit.source},? ?(?:and|&|\\+)? ?(?=\\d)`, 
 /** "3", "3.0", "2+1", "two", "2 adults, 1 child". A range or anything else is no count. */
 export function readCount(cell: string): number | undefined {
   const terms = cell
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/[.,]0+$/, '')
     .replace(unitBeforeCount, '+')
