@@ -5,9 +5,9 @@ import {
   addEvent,
   addGuest,
   button,
-  clippedText,
   field,
   hostWithWedding,
+  looksRight,
   openTab,
   screenshot,
   sees,
@@ -68,8 +68,7 @@ test('announcements are newest first, stay read after a restart, and can be read
   await page.route('**/announcements', (request) => request.abort());
   await page.reload();
   await expect.poll(() => cards(page)).toEqual(newestFirst);
-  await screenshot(page, 'updates-320');
-  expect([await clippedText(page), await accessibilityFaults(page)]).toEqual([[], []]);
+  await looksRight(page, 'updates-320');
   await openTab(page, 'Home');
   await sees(page, 'Every 20 minutes');
   await seesNo(page, '2 new');

@@ -6,6 +6,7 @@ import {
   addGuest,
   button,
   hostWithWedding,
+  looksRight,
   openTab,
   screenshot,
   sees,
@@ -58,7 +59,7 @@ test('a foreign QR and a closed event each say why', async () => {
   const page = await site.hostPhone(host, { ...withCamera, viewport: { width: 320, height: 568 } });
   await openTab(page, 'Check-in');
   await sees(page, "This isn't a current check-in QR");
-  await screenshot(page, 'check-in-foreign-320');
+  await looksRight(page, 'check-in-foreign-320');
 
   await button(page, /^Sangeet/).click();
   await screenshot(page, 'check-in-picker-320');

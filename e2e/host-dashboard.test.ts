@@ -55,6 +55,17 @@ test('a new wedding is led through its steps as they are done', async () => {
   await page.waitForURL(/send-next\/remind/);
 });
 
+test('Remind is offered only while an invite that is out lacks a reply', async () => {
+  const { host, asha, farhan, rsvp } = await weddingUnderWay();
+  const page = await site.hostPhone(host);
+  await sees(page, "Remind those who haven't replied");
+  for (const guest of [asha, farhan]) await guest.put(rsvp, { status: 'declined' });
+  await button(page, 'Sangeet, No reply: 1 invite').waitFor();
+  await seesNo(page, "Remind those who haven't replied");
+  await addEvent(host, { name: 'Reception' });
+  await sees(page, "Remind those who haven't replied");
+});
+
 test('counts change live, say what they count, and open their guests', async () => {
   const { host, asha, farhan, rsvp } = await weddingUnderWay();
   const page = await site.hostPhone(host);

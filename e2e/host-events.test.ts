@@ -19,6 +19,7 @@ import {
   text,
   type TestHost,
 } from './support';
+import { choose } from './support/guest-list';
 import { pickDay, picker, typeTime } from './support/pickers';
 
 const site = await siteForFile({ now: '2027-01-06T10:00:00+05:30' });
@@ -28,7 +29,6 @@ const { server } = site;
 const newHost = () => hostWithWedding(server, { startDate: '2027-03-12', endDate: '2027-03-14' });
 const evening = { startsAt: '2027-03-12T19:00:00', endsAt: '2027-03-12T23:00:00' };
 const eventsOf = async (person: Pick<TestHost, 'get'>) => (await person.get<List<WeddingEvent>>('/events')).items;
-const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 const edit = (page: Page, name: string) => page.getByTestId('host-event').getByText(name, { exact: true }).click();
 
 /** The dial itself takes the touch, not the number drawn on it. */
@@ -45,14 +45,14 @@ test('an overnight event entered in Los Angeles is stored and shown in venue tim
   const host = await newHost();
   const page = await eventsTab(host, { timezoneId: 'America/Los_Angeles' });
   await button(page, 'Add the first event').click();
-  await choose(page, 'Haldi');
-  await choose(page, 'Ceremony');
+  await choose(page, 'radio', 'Haldi');
+  await choose(page, 'radio', 'Ceremony');
   expect(await field(page, 'Name').inputValue()).toBe('Ceremony');
   expect(await field(page, 'Name in Hindi (optional)').inputValue()).toBe('विवाह');
   await screenshot(page, 'host-event-new');
   await field(page, 'Name').fill('Pheras');
-  await choose(page, 'Reception');
-  await choose(page, 'Ceremony');
+  await choose(page, 'radio', 'Reception');
+  await choose(page, 'radio', 'Ceremony');
 
   await pickDay(page, 'Date', '2027-03-13');
   await picker(page, 'Starts').click();
@@ -159,7 +159,7 @@ test('a duplicate keeps the guests, and a new audience says what it will do', as
   await button(page, 'Duplicate: Sangeet').click();
   await sees(page, 'The copy invites the same guests');
   await field(page, 'Name').fill('After-party');
-  await choose(page, 'Other');
+  await choose(page, 'radio', 'Other');
   await pickDay(page, 'Date', '2027-03-15');
   await sees(page, "outside the wedding's dates");
   await button(page, 'Save event').click();
@@ -173,7 +173,7 @@ test('a duplicate keeps the guests, and a new audience says what it will do', as
   expect(await eventsOf(farhan)).toEqual([]);
 
   await edit(page, 'After-party');
-  await choose(page, 'Everyone');
+  await choose(page, 'radio', 'Everyone');
   await sees(page, 'Saving shows this event to all guests');
   await screenshot(page, 'host-event-audience');
   await button(page, 'Save event').click();
@@ -181,7 +181,7 @@ test('a duplicate keeps the guests, and a new audience says what it will do', as
   expect(await eventsOf(farhan)).toMatchObject([{ name: 'After-party' }]);
 
   await edit(page, 'After-party');
-  await choose(page, 'Selected guests');
+  await choose(page, 'radio', 'Selected guests');
   await sees(page, 'Saving takes this event off the schedule');
   await button(page, 'Save event').click();
   await page.waitForURL(/event-guests/);

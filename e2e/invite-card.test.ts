@@ -21,7 +21,7 @@ import {
   siteForFile,
   type TestHost,
 } from './support';
-import { functionAt, jaipurWedding, openSending, publicSite } from './support/invites';
+import { functionAt, jaipurWedding, openSending, publicSite, sendCard } from './support/invites';
 import { qrAfterMessenger } from './support/sharing';
 
 const site = await siteForFile(publicSite);
@@ -29,7 +29,7 @@ const site = await siteForFile(publicSite);
 /** Sends the guest's card, checks the image that left the app, and keeps it beside the screenshots. */
 async function sentCard(host: TestHost, guest: Guest, name: string, context?: BrowserContextOptions) {
   const { page, sharing } = await openSending(site, host, `send/${guest.id}`, context);
-  await button(page, 'Send card on WhatsApp').click();
+  await sendCard(page);
   const { png, text } = await sharing.next();
   await mkdir('e2e/screenshots', { recursive: true });
   await writeFile(`e2e/screenshots/card-${name}.png`, png);
@@ -125,14 +125,14 @@ test("a card with no functions still scans, and the phone's text size and width 
   const host = await hostWithWedding(site.server);
   const guest = await addGuest(host);
   const usual = await sentCard(host, guest, 'empty');
-  await sees(usual.page, "isn't invited to any function yet");
+  await sees(usual.page, "isn't invited to any event yet");
 
   const { page, sharing } = await openSending(site, host, '', { viewport: { width: 320, height: 640 } });
   await page.addInitScript(() =>
     addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
   );
   await page.goto(`/app/send/${guest.id}`);
-  await button(page, 'Send card on WhatsApp').click();
+  await sendCard(page);
   expect((await sharing.next()).png.equals(usual.png)).toBe(true);
   expect(await clippedText(page)).toEqual([]);
   await screenshot(page, 'send-large-text');
@@ -168,7 +168,7 @@ test('the host designs the card and words the message, and what is sent follows'
   await screenshot(page, 'card-wording');
   await button(page, 'Save').click();
 
-  await button(page, 'Send card on WhatsApp').click();
+  await sendCard(page);
   const { text, png } = await sharing.next();
   expect(text).toBe(
     `Namaste Asha Sharma & family!\n\nSee your schedule and reply here:\n${guest.inviteUrl}\nYour invite code: ${guest.inviteCode}`,

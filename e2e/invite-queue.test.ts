@@ -13,7 +13,7 @@ import {
   siteForFile,
   type TestHost,
 } from './support';
-import { jaipurWedding, openSending, publicSite } from './support/invites';
+import { jaipurWedding, openSending, publicSite, sendCard } from './support/invites';
 import { qrAfterMessenger } from './support/sharing';
 
 const site = await siteForFile(publicSite);
@@ -22,7 +22,6 @@ const isAt = async (page: Page, { name }: Guest, progress: string) => {
   await page.getByRole('heading', { name, exact: true }).waitFor();
   await sees(page, progress);
 };
-const sendCard = (page: Page) => button(page, 'Send card on WhatsApp').click();
 const allGuests = async (host: TestHost) => (await host.get<{ items: Guest[] }>('/guests')).items;
 
 async function fourGuests() {

@@ -7,20 +7,19 @@ import {
   accessibilityFaults,
   addGuest,
   button,
-  clippedText,
+  looksRight,
   screenshot,
   sees,
   seesNo,
   siteForFile,
   type TestHost,
 } from './support';
-import { jaipurWedding, openSending, publicSite } from './support/invites';
+import { jaipurWedding, openSending, publicSite, sendCard } from './support/invites';
 import { qrAfterMessenger } from './support/sharing';
 
 const site = await siteForFile(publicSite);
 const localSite = await siteForFile();
 
-const sendCard = (page: Page) => button(page, 'Send card on WhatsApp').click();
 const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 const stored = async (host: TestHost) => (await host.get<{ items: Guest[] }>('/guests')).items[0];
 
@@ -159,7 +158,5 @@ test('the screen holds on a small phone in Hindi', async () => {
   const { page } = await ashaOnScreen({ locale: 'hi-IN', viewport: { width: 320, height: 640 } });
   await button(page, 'कॉपी').click();
   await button(page, 'भेजा हुआ दर्ज करें').waitFor();
-  expect(await clippedText(page)).toEqual([]);
-  expect(await accessibilityFaults(page)).toEqual([]);
-  await screenshot(page, 'send-hindi-320');
+  await looksRight(page, 'send-hindi-320');
 });

@@ -7,9 +7,9 @@ import {
   accessibilityFaults,
   addGuest,
   button,
-  clippedText,
   field,
   hostWithWedding,
+  looksRight,
   openTab,
   screenshot,
   sees,
@@ -201,11 +201,9 @@ test('a batch holds 20, and a long feed reads on as it scrolls', async () => {
   await thumbnails(page).first().click();
   await button(page, 'Next').click();
   await sees(page, 'Decorations at the haveli');
-  await screenshot(page, 'moments-viewer-320');
-  expect([await clippedText(page), await accessibilityFaults(page)]).toEqual([[], []]);
+  await looksRight(page, 'moments-viewer-320');
   await button(page, 'Close').click();
-  await screenshot(page, 'moments-grid-320');
-  expect([await clippedText(page), await accessibilityFaults(page)]).toEqual([[], []]);
+  await looksRight(page, 'moments-grid-320');
 
   await page.mouse.move(160, 400);
   const oldestShows = () => page.mouse.wheel(0, 1500).then(() => button(page, /The very first/).count());

@@ -1,16 +1,8 @@
 import type { Route } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { button, field, openTab, screenshot, sees, seesNo, signInGuest, siteForFile } from './support';
-import {
-  answer,
-  asHostsSee,
-  card,
-  looksRight,
-  showsAnswer,
-  storedAnswers,
-  tallyOf,
-  threeDayWedding,
-} from './support/guest-schedule';
+import { button, field, looksRight, openTab, screenshot, sees, seesNo, signInGuest, siteForFile } from './support';
+import { savedGuest } from './support/guest-list';
+import { answer, card, showsAnswer, storedAnswers, tallyOf, threeDayWedding } from './support/guest-schedule';
 
 const site = await siteForFile();
 
@@ -179,7 +171,7 @@ test('a note reaches the hosts; one that is too long is refused and kept', async
   await button(page, 'Save').tap();
   await sees(page, 'Your note is saved');
   await sees(page, 'Nani needs a wheelchair');
-  expect((await asHostsSee(host, guest)).note).toBe('Nani needs a wheelchair');
+  expect((await savedGuest(host, guest))?.note).toBe('Nani needs a wheelchair');
 });
 
 test("the browser's Back leaves no dialog over the screen before", async () => {

@@ -2,8 +2,19 @@ import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { addEvent, addGuest, button, hostWithWedding, openTab, sees, seesNo, siteForFile, text } from './support';
-import { answer, card, looksRight, showsAnswer, threeDayWedding } from './support/guest-schedule';
+import {
+  addEvent,
+  addGuest,
+  button,
+  hostWithWedding,
+  looksRight,
+  openTab,
+  sees,
+  seesNo,
+  siteForFile,
+  text,
+} from './support';
+import { answer, card, showsAnswer, threeDayWedding } from './support/guest-schedule';
 import { qrAfterMessenger } from './support/sharing';
 
 const site = await siteForFile();
@@ -112,7 +123,7 @@ test('Event detail has every field, the maps link and the RSVP, and Back returns
   await button(page, 'Open in maps').tap();
   await expect.poll(() => links).toEqual(['https://www.google.com/maps/search/?api=1&query=26.9855,75.8513']);
 
-  await button(page, 'My QR').tap();
+  await button(page, /^My QR/).tap();
   await sees(page, 'Show this at the entrance');
   await page.goBack();
   await sees(page, 'Will you be there?');

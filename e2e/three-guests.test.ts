@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { button, enlargeText, openTab, screenshot, sees, seesNo, siteForFile } from './support';
-import { answer, card, looksRight, showsAnswer, storedAnswers, threeDayWedding } from './support/guest-schedule';
+import { button, enlargeText, looksRight, openTab, screenshot, sees, seesNo, siteForFile } from './support';
+import { answer, card, showsAnswer, storedAnswers, threeDayWedding } from './support/guest-schedule';
 
 const site = await siteForFile();
 const offlineBanner = 'Offline — showing saved info';
@@ -42,7 +42,7 @@ test('a grandmother answers in Hindi, at 200% text on a small phone, with motion
   await button(card(page, 'संगीत'), /^संगीत/).tap();
   await sees(page, 'गीत और नाच की शाम');
   await looksRight(page, 'hindi-large-event');
-  await button(page, 'मेरा QR').tap();
+  await button(page, /^मेरा QR/).tap();
   await sees(page, 'अधिकतम 3 लोगों का निमंत्रण');
   await looksRight(page, 'hindi-large-qr');
 });

@@ -3,15 +3,13 @@ import type { LineupItem } from '@wedding/contract/schemas/lineup';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import {
-  accessibilityFaults,
   addEvent,
   addGuest,
   button,
-  clippedText,
   field,
   hostWithWedding,
+  looksRight,
   openTab,
-  screenshot,
   sees,
   seesNo,
   signInHost,
@@ -27,11 +25,6 @@ async function hostOn(screen: RegExp, host: TestAccount): Promise<Page> {
   await openTab(page, 'More');
   await button(page, screen).click();
   return page;
-}
-
-async function looksRight(page: Page, name: string) {
-  await screenshot(page, name);
-  expect([await clippedText(page), await accessibilityFaults(page)]).toEqual([[], []]);
 }
 
 test('check 9: a fourth song request is blocked until the host has played one', async () => {

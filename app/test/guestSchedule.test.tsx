@@ -164,7 +164,7 @@ test('Event detail shares the calendar file, opens the maps app and leads to the
 
   fireEvent.press(screen.getByText('Open in maps'));
   expect(openUrl).toHaveBeenLastCalledWith(mapsLink(mehendi));
-  fireEvent.press(screen.getByLabelText('My QR'));
+  fireEvent.press(screen.getByText('My QR'));
   expect(await screen.findByLabelText('Check-in QR code for Asha')).toBeOnTheScreen();
 });
 

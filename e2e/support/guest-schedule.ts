@@ -1,11 +1,9 @@
 import type { Locator, Page } from 'playwright-core';
-import { expect } from 'vitest';
-import type { List } from '@wedding/contract/schemas/common';
 import type { Dashboard } from '@wedding/contract/schemas/dashboard';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { Guest } from '@wedding/contract/schemas/guests';
 import { addEvent, addGuest, hostWithWedding, type TestHost, type TestServer } from '../../server/test/support';
-import { accessibilityFaults, clippedText, screenshot } from './phone';
+import { savedGuest } from './guest-list';
 
 /** A wedding from 12 to 14 February 2027 with one guest, and the server's clock on the 1st at 12:18 pm there. */
 export async function threeDayWedding(server: TestServer, invite: Parameters<typeof addGuest>[1] = {}) {
@@ -66,21 +64,11 @@ export async function tallyOf(host: TestHost, event: WeddingEvent) {
   return (await host.get<Dashboard>('/dashboard')).events.find(({ eventId }) => eventId === event.id);
 }
 
-export const asHostsSee = async (host: TestHost, { id }: Guest) =>
-  (await host.get<List<Guest>>(`/guests?ids=${id}`)).items[0]!;
-
 /** The guest's answers as the host has them, in the order of the given events. */
 export async function storedAnswers(host: TestHost, guest: Guest, events: WeddingEvent[]) {
-  const { rsvps } = await asHostsSee(host, guest);
+  const rsvps = (await savedGuest(host, guest))?.rsvps;
   return events.map(({ id }) => {
-    const rsvp = rsvps.find(({ eventId }) => eventId === id);
+    const rsvp = rsvps?.find(({ eventId }) => eventId === id);
     return rsvp && `${rsvp.status} ${rsvp.headcount}`;
   });
-}
-
-/** Takes the screen's picture, and fails on clipped text or a serious axe finding. */
-export async function looksRight(page: Page, name: string): Promise<void> {
-  await screenshot(page, name);
-  expect(await clippedText(page)).toEqual([]);
-  expect(await accessibilityFaults(page)).toEqual([]);
 }

@@ -1,6 +1,7 @@
 import type { WeddingChange } from '@wedding/contract/schemas/weddings';
-import type { BrowserContextOptions } from 'playwright-core';
+import type { BrowserContextOptions, Page } from 'playwright-core';
 import { addEvent, hostWithWedding, type TestHost } from '../../server/test/support';
+import { button } from './phone';
 import { recordSharing } from './sharing';
 import type { siteForFile } from './site';
 
@@ -39,3 +40,5 @@ export async function openSending(
   await page.goto(`/app/${path}`);
   return { page, sharing };
 }
+
+export const sendCard = (page: Page): Promise<void> => button(page, 'Send card on WhatsApp').click();

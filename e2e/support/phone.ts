@@ -104,3 +104,10 @@ export async function accessibilityFaults(page: Page): Promise<string[]> {
       nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
     );
 }
+
+/** Takes the screen's picture, and fails on clipped text or a serious axe finding. */
+export async function looksRight(page: Page, name: string): Promise<void> {
+  await screenshot(page, name);
+  expect(await clippedText(page)).toEqual([]);
+  expect(await accessibilityFaults(page)).toEqual([]);
+}

@@ -3,17 +3,17 @@ import type { Language } from '@wedding/contract/choices';
 import type { Meals } from '@wedding/contract/schemas/rsvps';
 import type { MealChoice } from '@wedding/contract/schemas/weddings';
 import type { Move, TimeAndPlace } from '../utils/eventNews';
-import { isComing, type Answer } from '../utils/guestAnswers';
+import type { Answer } from '../utils/guestAnswers';
 import { formatDay, formatTimeSpan } from './dates';
 import { mealName } from './names';
 
-export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+export const dotted = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 /** "Attending · 3 people". */
-export const describeAnswer = (answer: Answer | null | undefined): string =>
+export const describeAnswer = (answer: Pick<Answer, 'status' | 'headcount'> | null | undefined): string =>
   dotted(
     t(`answers.${answer?.status ?? 'noReply'}`),
-    isComing(answer) && t('common.people', { count: answer.headcount }),
+    answer?.headcount ? t('common.people', { count: answer.headcount }) : undefined,
   );
 
 /** "2 Vegetarian · 1 Jain". */

@@ -10,16 +10,16 @@ export const invitesIn = (tally: Tally): number =>
 export const peopleWithoutMeal = ({ attending, meals }: EventTally, choices: MealChoice[]): number =>
   choices.reduce((left, { id }) => left - (meals[id] ?? 0), attending);
 
-const hasSentAny = ({ invites, guestCount }: Dashboard) => invites.not_sent < guestCount;
-
-/** Some invites are out, and an event that still takes answers is missing some. */
-export const isWorthReminding = (dashboard: Dashboard, events: WeddingEvent[]): boolean =>
-  hasSentAny(dashboard) &&
-  events.some(
+/** An event that still takes answers is missing some from guests whose invite is out. */
+export function isWorthReminding({ invites, events: tallies, serverTime }: Dashboard, events: WeddingEvent[]): boolean {
+  // Unless someone has an invite and no answer at all, unsent invites may account for every missing one.
+  const excused = invites.sent + invites.opened > 0 ? 0 : invites.not_sent;
+  return events.some(
     ({ id, startsAt }) =>
-      isRsvpOpen(Date.parse(startsAt), Date.parse(dashboard.serverTime)) &&
-      dashboard.events.some(({ eventId, noReply }) => eventId === id && noReply > 0),
+      isRsvpOpen(Date.parse(startsAt), Date.parse(serverTime)) &&
+      tallies.some(({ eventId, noReply }) => eventId === id && noReply > excused),
   );
+}
 
 export type SetupStep = 'events' | 'guests' | 'card' | 'send';
 
@@ -27,7 +27,7 @@ export type SetupStep = 'events' | 'guests' | 'card' | 'send';
 export function setupProgress(wedding: Wedding, dashboard: Dashboard): { step: SetupStep; done: boolean }[] {
   const { cardDesign, cardLanguage, cardLine, inviteMessage } = wedding;
   const hasOwnCard = cardDesign !== 'sindoor' || cardLanguage !== 'en' || cardLine !== '' || inviteMessage !== '';
-  const hasSent = hasSentAny(dashboard);
+  const hasSent = dashboard.invites.not_sent < dashboard.guestCount;
   return [
     { step: 'events', done: dashboard.events.length > 0 },
     { step: 'guests', done: dashboard.guestCount > 0 },

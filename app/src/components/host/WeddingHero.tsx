@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { Dashboard } from '@wedding/contract/schemas/dashboard';
 import type { Wedding } from '@wedding/contract/schemas/weddings';
 import { useCramped } from '../../hooks/useCramped';
@@ -10,12 +9,11 @@ import { useNow } from '../../hooks/useNow';
 import { useLanguage } from '../../i18n';
 import { daysBetween, formatDateRange, venueDayAt } from '../../i18n/dates';
 import { cityName, coupleNames } from '../../i18n/names';
-import { mandala } from '../../theme/ornament';
-import { palette, shadows } from '../../theme/tokens';
-import { Drawing } from '../art/Drawing';
+import { dotted } from '../../i18n/scheduleText';
+import { palette } from '../../theme/tokens';
+import { HeroCard } from '../schedule/HeroCard';
 import { Txt } from '../ui/Txt';
 
-const ornament = mandala([100, 100], 98, palette.gold, 0.3);
 const longCouple = 24;
 
 export function WeddingHero({ wedding, dashboard }: { wedding: Wedding; dashboard: Dashboard }) {
@@ -41,56 +39,42 @@ export function WeddingHero({ wedding, dashboard }: { wedding: Wedding; dashboar
   ] as const;
 
   return (
-    <View className="mt-1 rounded-hero bg-sindoor" style={shadows.hero}>
-      <View className="gap-3 overflow-hidden rounded-hero p-5">
-        <LinearGradient
-          colors={[palette.sindoor, palette.sindoorDeep]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={StyleSheet.absoluteFill}
-        />
-        <Drawing
-          shapes={ornament}
-          box={[200, 200]}
-          style={{ position: 'absolute', top: -56, right: -56, width: 200, height: 200 }}
-        />
-        <View>
-          <Txt variant="label" tone="light">
-            {stage()}
-          </Txt>
-          <Txt
-            variant={cramped ? 'section' : couple.length > longCouple ? 'heading' : 'couple'}
-            role="heading"
-            aria-level={1}
-            maxFontSizeMultiplier={1.3}
-            style={{ color: palette.gold }}
-          >
-            {couple}
-          </Txt>
-          <Txt variant="secondary" tone="light">
-            {formatDateRange(startDate, endDate, 'long', language)}
-            {place && ` · ${place}`}
-          </Txt>
-        </View>
-        <View className="flex-row flex-wrap gap-2">
-          {figures.map(([unit, count, onPress]) => (
-            <Pressable
-              key={unit}
-              role="button"
-              aria-label={`${count} ${t(`dashboard.unit.${unit}`, { count })}`}
-              onPress={onPress}
-              className="min-w-16 max-w-full grow items-center rounded-card bg-ink/25 p-2 active:bg-ink/50"
-            >
-              <Txt variant="figure" tone="light">
-                {count}
-              </Txt>
-              <Txt variant="caption" tone="light">
-                {t(`dashboard.unit.${unit}`, { count })}
-              </Txt>
-            </Pressable>
-          ))}
-        </View>
+    <HeroCard>
+      <View>
+        <Txt variant="label" tone="light">
+          {stage()}
+        </Txt>
+        <Txt
+          variant={cramped ? 'section' : couple.length > longCouple ? 'heading' : 'couple'}
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.3}
+          style={{ color: palette.gold }}
+        >
+          {couple}
+        </Txt>
+        <Txt variant="secondary" tone="light">
+          {dotted(formatDateRange(startDate, endDate, 'long', language), place)}
+        </Txt>
       </View>
-    </View>
+      <View className="mt-3 flex-row flex-wrap gap-2">
+        {figures.map(([unit, count, onPress]) => (
+          <Pressable
+            key={unit}
+            role="button"
+            aria-label={`${count} ${t(`dashboard.unit.${unit}`, { count })}`}
+            onPress={onPress}
+            className="min-w-16 max-w-full grow items-center rounded-card bg-ink/25 p-2 active:bg-ink/50"
+          >
+            <Txt variant="figure" tone="light">
+              {count}
+            </Txt>
+            <Txt variant="caption" tone="light">
+              {t(`dashboard.unit.${unit}`, { count })}
+            </Txt>
+          </Pressable>
+        ))}
+      </View>
+    </HeroCard>
   );
 }

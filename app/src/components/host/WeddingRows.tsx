@@ -4,6 +4,7 @@ import type { HostedWedding } from '@wedding/contract/schemas/weddings';
 import { useLanguage } from '../../i18n';
 import { formatDateRange } from '../../i18n/dates';
 import { cityName } from '../../i18n/names';
+import { dotted } from '../../i18n/scheduleText';
 import { openWedding, useSession } from '../../store/session';
 import { Pill } from '../ui/Pill';
 import { Row, RowGroup } from '../ui/Rows';
@@ -27,7 +28,7 @@ export function WeddingRows({ weddings }: { weddings: HostedWedding[] }) {
             key={wedding.id}
             icon={isOpen ? 'heart' : 'heart-outline'}
             title={wedding.title}
-            description={facts.filter(Boolean).join(' · ')}
+            description={dotted(...facts)}
             trailing={isOpen ? <Pill look="success" label={t('weddings.current')} /> : undefined}
             onPress={() => (isOpen ? navigation.goBack() : openWedding(wedding.id))}
           />

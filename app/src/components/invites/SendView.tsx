@@ -6,6 +6,7 @@ import type { Guest } from '@wedding/contract/schemas/guests';
 import { useCardImage } from '../../hooks/useCardImage';
 import { useNow } from '../../hooks/useNow';
 import type { Sending } from '../../hooks/useSending';
+import { dotted } from '../../i18n/scheduleText';
 import { cardFileName, invitationFor } from '../../utils/invitation';
 import { inviteMessage, reminderMessage } from '../../utils/inviteMessage';
 import { unansweredEvents } from '../../utils/sendQueue';
@@ -83,17 +84,15 @@ export function SendView({ wedding, events, guest, upcoming, sending, progress, 
           <Txt variant="section" role="heading" aria-level={1}>
             {guest.name}
           </Txt>
-          <Txt variant="secondary">
-            {[guest.phoneDisplay ?? t('sending.noPhone'), progress].filter(Boolean).join(' · ')}
-          </Txt>
+          <Txt variant="secondary">{dotted(guest.phoneDisplay ?? t('sending.noPhone'), progress)}</Txt>
           {children}
         </View>
         {action}
       </View>
-      {!wedding.linksReachable && <LocalLinkNotice link={guest.inviteUrl} />}
       {!guest.phone && <Notice look="info" message={t('sending.pickChat')} />}
       {invitation.functions.length === 0 && <Notice look="warning" message={t('sending.noFunctions')} />}
       <CardPreview invitation={invitation} />
+      {!wedding.linksReachable && <LocalLinkNotice link={guest.inviteUrl} />}
       <SectionTitle>{t('sending.message')}</SectionTitle>
       <MessagePreview text={text} />
       <Txt variant="caption">{t('sending.alsoCopied')}</Txt>

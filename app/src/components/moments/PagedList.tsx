@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isPassingFailure } from '../../api/failure';
+import { ListCell } from '../ui/ListCell';
 import { FailedState, LoadingState } from '../ui/States';
 
 interface Props<Item> {
@@ -28,6 +29,7 @@ export function PagedList<Item extends { id: string }>({ query, header, empty, c
     <FlashList
       data={items}
       numColumns={columns}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={{ padding }}>{children(item)}</View>}
       keyboardShouldPersistTaps="handled"
@@ -35,9 +37,11 @@ export function PagedList<Item extends { id: string }>({ query, header, empty, c
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 20 - padding, paddingBottom: 24 }}
       ListHeaderComponent={
-        <View className="gap-3" style={{ padding, paddingBottom: 10 }}>
-          {header}
-        </View>
+        header ? (
+          <View className="gap-3" style={{ padding, paddingBottom: 10 }}>
+            {header}
+          </View>
+        ) : null
       }
       ListEmptyComponent={items ? empty : pending}
       ListFooterComponent={query.isFetchingNextPage || query.isFetchNextPageError ? pending : null}

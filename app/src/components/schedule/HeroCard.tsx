@@ -7,14 +7,10 @@ import { Drawing } from '../art/Drawing';
 
 const ornament = mandala([120, 40], 104, palette.gold, 0.3);
 
-export function HeroCard({ onPress, children }: { onPress: () => void; children: ReactNode }) {
-  return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      style={shadows.hero}
-      className="rounded-hero bg-sindoor active:opacity-90"
-    >
+/** With `onPress` the whole card is one button, so it must hold no other. */
+export function HeroCard({ onPress, children }: { onPress?: () => void; children: ReactNode }) {
+  const content = (
+    <>
       <View className="absolute inset-0 overflow-hidden rounded-hero">
         <LinearGradient
           colors={[palette.sindoor, palette.sindoorDeep]}
@@ -29,6 +25,20 @@ export function HeroCard({ onPress, children }: { onPress: () => void; children:
         />
       </View>
       <View className="px-5 py-4">{children}</View>
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={shadows.hero}
+      className="rounded-hero bg-sindoor active:opacity-90"
+    >
+      {content}
     </Pressable>
+  ) : (
+    <View style={shadows.hero} className="rounded-hero bg-sindoor">
+      {content}
+    </View>
   );
 }

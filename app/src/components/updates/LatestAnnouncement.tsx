@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncements } from '../../api/announcements';
+import { useCramped } from '../../hooks/useCramped';
 import { useUnreadAnnouncements } from '../../hooks/useUnreadAnnouncements';
 import { onNotificationTap } from '../../services/notifications';
 import { palette } from '../../theme/tokens';
@@ -18,14 +19,15 @@ export function LatestAnnouncement() {
   const navigation = useNavigation();
   const latest = useAnnouncements().data?.[0];
   const unread = useUnreadAnnouncements();
+  const cramped = useCramped();
   const openUpdates = useCallback(() => navigation.navigate('GuestTabs', { screen: 'Updates' }), [navigation]);
   useEffect(() => onNotificationTap(openUpdates), [openUpdates]);
 
   if (!latest) return null;
   return (
-    <Card onPress={openUpdates} className="flex-row items-center gap-3">
-      <IconDisc icon="megaphone-outline" />
-      <View className="flex-1">
+    <Card onPress={openUpdates} className={cramped ? 'items-start gap-2' : 'flex-row items-center gap-3'}>
+      {!cramped && <IconDisc icon="megaphone-outline" />}
+      <View className={cramped ? 'w-full' : 'flex-1'}>
         <Txt variant="strong" tone={latest.urgent ? 'accent' : 'ink'} numberOfLines={2}>
           {latest.urgent ? t('updates.urgentNews', { title: latest.title }) : latest.title}
         </Txt>
@@ -36,7 +38,7 @@ export function LatestAnnouncement() {
       {unread > 0 ? (
         <Pill look="solid" label={t('updates.unread', { count: unread })} />
       ) : (
-        <Icon name="chevron-forward" color={palette.muted} />
+        !cramped && <Icon name="chevron-forward" color={palette.muted} />
       )}
     </Card>
   );

@@ -4,6 +4,7 @@ import { isRefusal } from '../../api/failure';
 import { useLanguage } from '../../i18n';
 import { formatClock } from '../../i18n/dates';
 import { describeFailure } from '../../i18n/describeFailure';
+import { describeAnswer } from '../../i18n/scheduleText';
 import { Notice } from '../ui/Notice';
 import { Txt } from '../ui/Txt';
 
@@ -13,7 +14,7 @@ export function CheckInSuccess({ checkIn: { guestName, rsvp } }: { checkIn: Chec
     <Notice look="success" message={t('checkIn.done', { name: guestName })}>
       {rsvp && rsvp.status !== 'declined' ? (
         <Txt variant="label" tone="success">
-          {t(`answers.${rsvp.status}`)} · {t('common.people', { count: rsvp.headcount })}
+          {describeAnswer(rsvp)}
         </Txt>
       ) : (
         <Txt variant="label" tone="warning">

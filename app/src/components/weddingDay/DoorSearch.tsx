@@ -3,6 +3,7 @@ import type { Guest } from '@wedding/contract/schemas/guests';
 import { useGuests } from '../../api/guests';
 import { useLanguage } from '../../i18n';
 import { formatClock } from '../../i18n/dates';
+import { dotted } from '../../i18n/scheduleText';
 import { checkInFor, filterGuests } from '../../utils/filterGuests';
 import { Button } from '../ui/Button';
 import { Pill } from '../ui/Pill';
@@ -26,7 +27,7 @@ function Match({ guest, eventId, disabled, onCheckIn }: Omit<Props, 'search'> & 
   return (
     <Row
       title={guest.name}
-      description={[t(`sides.${guest.side}`), guest.phoneDisplay].filter(Boolean).join(' · ')}
+      description={dotted(t(`sides.${guest.side}`), guest.phoneDisplay)}
       trailing={
         arrival ? (
           <Pill look="success" label={t('checkIn.arrivedAt', { time: formatClock(arrival.checkedInAt, language) })} />

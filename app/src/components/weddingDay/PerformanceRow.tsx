@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LineupItem } from '@wedding/contract/schemas/lineup';
+import { dotted } from '../../i18n/scheduleText';
 import { Row } from '../ui/Rows';
 import { Txt } from '../ui/Txt';
 
@@ -14,11 +15,11 @@ interface Props {
 
 export function PerformanceRow({ item, place, trailing }: Props) {
   const { t } = useTranslation();
-  const details = [item.performers, item.song, t('lineup.minutes', { minutes: item.durationMin })];
+  const duration = t('lineup.minutes', { minutes: item.durationMin }).replace(' ', '\u00a0');
   return (
     <Row
       title={item.title}
-      description={details.filter(Boolean).join(' · ')}
+      description={dotted(item.performers, item.song, duration)}
       trailing={trailing}
       leading={
         <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-gulalTint px-1">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { SongRequest } from '@wedding/contract/schemas/songs';
 import { useLanguage } from '../../i18n';
 import { formatMoment } from '../../i18n/dates';
+import { dotted } from '../../i18n/scheduleText';
 import { Card } from '../ui/Card';
 import { Pill, type PillLook } from '../ui/Pill';
 import { Txt } from '../ui/Txt';
@@ -29,7 +30,7 @@ export function SongCard({ song, withGuestName, children }: Props) {
       </View>
       {song.artist ? <Txt variant="secondary">{song.artist}</Txt> : null}
       {song.dedication ? <Txt>“{song.dedication}”</Txt> : null}
-      <Txt variant="caption">{withGuestName ? `${song.guestName} · ${time}` : time}</Txt>
+      <Txt variant="caption">{dotted(withGuestName && song.guestName, time)}</Txt>
       {children}
     </Card>
   );

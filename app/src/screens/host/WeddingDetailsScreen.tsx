@@ -15,6 +15,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Row, RowGroup } from '../../components/ui/Rows';
 import { Loaded } from '../../components/ui/States';
 import { useWeddingDetailsForm } from '../../hooks/useWeddingDetailsForm';
+import { dotted } from '../../i18n/scheduleText';
 import { notify } from '../../store/feedback';
 import { allQueries } from '../../utils/allQueries';
 
@@ -63,7 +64,7 @@ function DetailsForm({ wedding, events }: { wedding: HostedWedding; events: Wedd
         <Row
           icon="color-palette-outline"
           title={t('more.CardDesign')}
-          description={card.filter(Boolean).join(' · ')}
+          description={dotted(...card)}
           onPress={() => navigation.navigate('CardDesign')}
         />
       </RowGroup>

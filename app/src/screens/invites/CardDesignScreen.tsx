@@ -67,7 +67,7 @@ function CardDesignForm({ wedding, events, guests }: InviteSources) {
 
   return (
     <Screen
-      title={t('cardDesign.title')}
+      title={t('more.CardDesign')}
       footer={<FormSubmit label={t('common.save')} form={{ ...form, failure: codeProblem ?? form.failure }} />}
     >
       <DesignChoice value={design.value} onChange={design.onChange} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
@@ -5,9 +6,9 @@ import { Screen } from '../../components/layout/Screen';
 import { EventBanner } from '../../components/schedule/EventBanner';
 import { EventFacts } from '../../components/schedule/EventFacts';
 import { EventPills, MoveNotice } from '../../components/schedule/EventMarks';
+import { RowCard } from '../../components/schedule/RowCard';
 import { RsvpControl } from '../../components/schedule/RsvpControl';
 import { useReplyFlow } from '../../components/schedule/useReplyFlow';
-import { MyQrButton } from '../../components/schedule/MyQrButton';
 import { Card } from '../../components/ui/Card';
 import { EmptyState, Loaded } from '../../components/ui/States';
 import { Txt } from '../../components/ui/Txt';
@@ -19,6 +20,7 @@ import { phaseOf } from '../../utils/guestSchedule';
 
 function EventInFull({ event, schedule }: { event: WeddingEvent; schedule: GuestSchedule }) {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const news = useEventNews(schedule);
   const zone = schedule.wedding.timeZoneLabel;
   // A change counts as seen once the guest leaves this screen.
@@ -37,6 +39,12 @@ function EventInFull({ event, schedule }: { event: WeddingEvent; schedule: Guest
         </Txt>
         <RsvpControl event={event} schedule={schedule} />
       </Card>
+      <RowCard
+        icon="qr-code-outline"
+        title={t('myQr.title')}
+        description={t('eventDetail.showAtDoor')}
+        onPress={() => navigate('MyQr')}
+      />
       <EventFacts event={event} zone={zone} />
       <GuestLineup event={event} />
     </>
@@ -52,7 +60,7 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
     onPress: () => navigation.popTo('GuestTabs', { screen: 'Schedule' }),
   };
   return (
-    <Screen right={<MyQrButton />} footer={reply.footer} onRefresh={query.refetch}>
+    <Screen footer={reply.footer} onRefresh={query.refetch}>
       <Loaded query={query}>
         {(schedule) => {
           const event = schedule.events.find(({ id }) => id === route.params.eventId);

@@ -4,6 +4,7 @@ import type { Announcement, NewAnnouncement } from '@wedding/contract/schemas/an
 import { useAnnouncements, useAnnouncementWrites } from '../../api/announcements';
 import { FormSubmit, FormSwitch, FormText } from '../../components/forms/FormControls';
 import { Screen } from '../../components/layout/Screen';
+import { Card } from '../../components/ui/Card';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { SectionTitle } from '../../components/ui/Rows';
 import { EmptyState, Loaded } from '../../components/ui/States';
@@ -31,12 +32,12 @@ function Composer() {
   });
   const { control } = form;
   return (
-    <>
+    <Card className="gap-3">
       <FormText control={control} name="title" label={t('announce.heading')} limit={limits.announcementTitle} />
       <FormText control={control} name="body" label={t('announce.body')} limit={limits.announcementBody} multiline />
       <FormSwitch control={control} name="urgent" label={t('announce.urgent')} hint={t('announce.urgentHint')} />
       <FormSubmit label={t('announce.send')} form={form} />
-    </>
+    </Card>
   );
 }
 

@@ -3,6 +3,7 @@ import type { HostMember } from '@wedding/contract/schemas/co-hosts';
 import { useCoHostWrites, useHosts } from '../../api/coHosts';
 import { FormSubmit, FormText } from '../../components/forms/FormControls';
 import { Screen } from '../../components/layout/Screen';
+import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { Row, RowGroup } from '../../components/ui/Rows';
@@ -30,7 +31,7 @@ function AddCoHost() {
     clearOnSave: true,
   });
   return (
-    <>
+    <Card className="gap-3">
       <FormText
         control={form.control}
         name="phone"
@@ -40,7 +41,7 @@ function AddCoHost() {
         onSubmitEditing={form.submit}
       />
       <FormSubmit label={t('coHosts.add')} form={form} />
-    </>
+    </Card>
   );
 }
 

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { limits } from '@wedding/contract/limits';
 import type { LineupItem } from '@wedding/contract/schemas/lineup';
 import { useLineup, useLineupWrites } from '../../api/lineup';
 import { FormSubmit, FormText } from '../../components/forms/FormControls';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
 import { EmptyState, Loaded } from '../../components/ui/States';
 import { useServerForm } from '../../hooks/useServerForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -42,16 +44,16 @@ function PerformanceForm({ eventId, item, onDone }: FormProps) {
   }
 
   return (
-    <>
-      <FormText control={control} name="title" label={t('lineupEditor.name')} />
+    <Card className="gap-3">
+      <FormText control={control} name="title" label={t('lineupEditor.name')} limit={limits.title} />
       <FormText control={control} name="performers" label={t('lineupEditor.performers')} />
-      <FormText control={control} name="song" label={t('lineupEditor.song')} />
+      <FormText control={control} name="song" label={t('lineupEditor.song')} limit={limits.songText} />
       <FormText control={control} name="durationMin" label={t('lineupEditor.duration')} keyboardType="number-pad" />
       <FormSubmit label={t('common.save')} form={form} />
       {item && (
         <Button kind="text" icon="trash-outline" label={t('common.delete')} onPress={() => askAndDelete(item.id)} />
       )}
-    </>
+    </Card>
   );
 }
 

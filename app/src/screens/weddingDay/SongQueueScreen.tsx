@@ -5,6 +5,7 @@ import type { SongRequest } from '@wedding/contract/schemas/songs';
 import { useSongRequests, useSongWrites } from '../../api/songs';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
+import { ListCell } from '../../components/ui/ListCell';
 import { EmptyState, Loaded } from '../../components/ui/States';
 import { SongCard } from '../../components/weddingDay/SongCard';
 import { notifyFailure } from '../../store/feedback';
@@ -46,6 +47,7 @@ export function SongQueueScreen() {
         {(all) => (
           <FlashList
             data={[...(open ?? []), ...all.filter((song) => !isOpen(song)).reverse()]}
+            CellRendererComponent={ListCell}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <QueuedSong song={item} />}
             // It would otherwise follow a decided request down the list.

@@ -5,6 +5,7 @@ import { useSongRequests, useSongWrites } from '../../api/songs';
 import { useEvents } from '../../api/wedding';
 import { FormSubmit, FormText } from '../../components/forms/FormControls';
 import { Screen } from '../../components/layout/Screen';
+import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/Rows';
 import { EmptyState, Loaded } from '../../components/ui/States';
@@ -28,12 +29,12 @@ function RequestForm() {
 
   if (isClosed) return <Notice look="info" icon="time-outline" message={t('errors.requests_closed')} />;
   return (
-    <>
+    <Card className="gap-3">
       <FormText control={control} name="title" label={t('songs.title')} limit={limits.songText} />
       <FormText control={control} name="artist" label={t('songs.artist')} limit={limits.songText} />
       <FormText control={control} name="dedication" label={t('songs.dedication')} limit={limits.dedication} />
       <FormSubmit label={t('songs.send')} form={form} />
-    </>
+    </Card>
   );
 }
 
