@@ -74,7 +74,7 @@ test('a host builds and reorders the lineup, and a guest follows it live', async
   for (const title of ['Cousins', 'Friends', 'Couple']) {
     await button(page, 'Add performance').click();
     await field(page, 'Title').fill(title);
-    await field(page, 'Performers').fill(`The ${title.toLowerCase()}`);
+    await field(page, 'Performers (optional)').fill(`The ${title.toLowerCase()}`);
     await button(page, 'Save').click();
     await button(page, `Edit: ${title}`).waitFor();
   }
@@ -103,7 +103,7 @@ test('a host builds and reorders the lineup, and a guest follows it live', async
   await expect.poll(async () => (await topOf('Friends')) < (await topOf('Cousins'))).toBe(true);
 
   await button(page, 'Edit: Couple').click();
-  await field(page, 'Song').fill('Raabta');
+  await field(page, 'Song (optional)').fill('Raabta');
   await field(page, 'Duration in minutes').fill('0');
   await button(page, 'Save').click();
   await sees(page, 'At least 1.');
