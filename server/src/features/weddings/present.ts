@@ -1,11 +1,13 @@
+import type { Language } from '@wedding/contract/choices';
+import { coupleNames } from '@wedding/contract/rules/names';
 import type { MealChoice, Wedding } from '@wedding/contract/schemas/weddings';
 import type { Context } from '../../context';
 import type { WeddingRow } from '../../db/tables/core';
 import { timeZoneLabel, toVenueTime } from '../../lib/venue-time';
 import { isLoopback } from '../../settings';
 
-export const titleOf = ({ ownTitle, partnerA, partnerB }: WeddingRow): string =>
-  ownTitle || `${partnerA} & ${partnerB}`;
+export const titleOf = (wedding: WeddingRow, language: Language): string =>
+  wedding.ownTitle || coupleNames(wedding, language);
 
 export const mealChoicesOf = (wedding: WeddingRow) => JSON.parse(wedding.mealChoices) as MealChoice[];
 
@@ -14,7 +16,7 @@ export function toWedding({ publicUrl }: Context, row: WeddingRow): Wedding {
   const { slug, revision, ownTitle, ...shown } = row;
   return {
     ...shown,
-    title: titleOf(row),
+    title: titleOf(row, 'en'),
     hasOwnTitle: ownTitle !== '',
     timeZoneLabel: timeZoneLabel(row.timeZone, row.startDate),
     moderationOn: row.moderationOn === 1,

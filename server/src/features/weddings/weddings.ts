@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { defaultMealChoices, defaultTimeZone } from '@wedding/contract/choices';
+import { defaultMealChoices, defaultTimeZone, languages } from '@wedding/contract/choices';
 import type { NewWedding, WeddingChange } from '@wedding/contract/schemas/weddings';
 import type { Context } from '../../context';
 import { flag } from '../../db/columns';
@@ -9,6 +9,7 @@ import { phoneOrNone } from '../../lib/phone';
 import { randomCode } from '../../lib/random';
 import { invalidField, Refusal } from '../../lib/refusal';
 import { isTimeZone, keepWallClock } from '../../lib/venue-time';
+import { titleOf } from './present';
 import { newRevision, readEvents, reviseWedding } from './snapshot';
 
 const SLUG_LENGTH = 10;
@@ -42,19 +43,23 @@ export async function createWedding(tx: Tx, userId: string, input: NewWedding, n
 }
 
 /** A host who corrects the zone typed 7 pm and still means 7 pm. */
-async function moveEventsToZone(tx: Tx, { id, timeZone }: WeddingRow, newZone: string, now: number): Promise<void> {
+async function moveEventsToZone(tx: Tx, { id, timeZone }: WeddingRow, newZone: string): Promise<void> {
   for (const event of await readEvents(tx, id)) {
     const startsAt = keepWallClock(event.startsAt, timeZone, newZone);
     const movedEnd = keepWallClock(event.endsAt, timeZone, newZone);
     // A clock change in either zone can swallow a short event.
     const endsAt = movedEnd > startsAt ? movedEnd : startsAt + event.endsAt - event.startsAt;
-    await tx
-      .updateTable('events')
-      .set({ startsAt, endsAt, editCount: event.editCount + 1, updatedAt: now })
-      .where('id', '=', event.id)
-      .execute();
+    await tx.updateTable('events').set({ startsAt, endsAt }).where('id', '=', event.id).execute();
   }
 }
+
+/** A calendar replaces an entry only with one that has been edited since. */
+const markEventsEdited = (tx: Tx, weddingId: string, now: number) =>
+  tx
+    .updateTable('events')
+    .set((event) => ({ editCount: event('editCount', '+', 1), updatedAt: now }))
+    .where('weddingId', '=', weddingId)
+    .execute();
 
 export function changeWedding({ db, clock, live }: Context, id: string, change: WeddingChange): Promise<WeddingRow> {
   const { title, moderationOn, contactPhone, mealChoices, ...given } = change;
@@ -77,8 +82,11 @@ export function changeWedding({ db, clock, live }: Context, id: string, change: 
 
     const everyone = { hosts: true, guests: 'all' } as const;
     live.send(tx, id, everyone, { type: 'wedding.changed', data: {} });
-    if (after.timeZone !== before.timeZone) {
-      await moveEventsToZone(tx, before, after.timeZone, clock.now());
+    const isMoved = after.timeZone !== before.timeZone;
+    const isRenamed = languages.some((language) => titleOf(after, language) !== titleOf(before, language));
+    if (isMoved || isRenamed) await markEventsEdited(tx, id, clock.now());
+    if (isMoved) {
+      await moveEventsToZone(tx, before, after.timeZone);
       live.send(tx, id, everyone, { type: 'events.changed', data: {} });
     }
     return after;
