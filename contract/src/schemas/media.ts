@@ -40,6 +40,8 @@ export const media = z.object({
   canDelete: z.boolean(),
   side: z.enum([...sides, 'host']),
   kind: z.enum(mediaKinds),
+  storageKey: z.string(),
+  thumbKey: z.string(),
   caption: z.string(),
   status: z.enum(mediaStatuses),
   createdAt: venueTime,

@@ -10,6 +10,7 @@ export const wish = z.object({
   guestId: id,
   guestName: z.string(),
   text: z.string(),
+  photoKey: z.string().nullable(),
   /** Signed for the session that reads the wish. */
   photoUrl: z.string().nullable(),
   createdAt: venueTime,

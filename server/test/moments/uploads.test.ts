@@ -23,6 +23,12 @@ import {
 
 const server = await serverForFile();
 
+test('an item names its stored files', async () => {
+  const host = await hostWithWedding(server);
+  const { storageKey, thumbKey } = await share(host);
+  expect([storageKey, thumbKey]).toEqual(filesOf(host).map((name) => `${foldersOf(host)[0]}/${name}`));
+});
+
 test('a photo is stored upright, within 2048 px, as a JPEG with no metadata', async () => {
   const host = await hostWithWedding(server);
   const file = await picture(3000, 2000)

@@ -37,7 +37,11 @@ test('a wish holds 1 to 1,000 characters, a line break counting as one', async (
   const host = await hostWithWedding(server);
   const asha = await signedInGuest(host);
   const longest = `${'a'.repeat(500)}\n${'b'.repeat(499)}`;
-  expect(await asha.post('/wishes', { text: longest })).toMatchObject({ text: longest, photoUrl: null });
+  expect(await asha.post('/wishes', { text: longest })).toMatchObject({
+    text: longest,
+    photoKey: null,
+    photoUrl: null,
+  });
   expect(await asha.post('/wishes', formOf({ text: longest }))).toMatchObject({ text: longest });
 
   const tooLong = await asha.send('POST', '/wishes', formOf({ text: `${longest}c`, photo: smallPhoto }));

@@ -48,11 +48,10 @@ export const mayDelete = (caller: MemberCaller, row: MediaRow): boolean =>
   caller.kind === 'host' || row.uploaderGuestId === caller.guest.id;
 
 export function toMedia(context: Context, caller: MemberCaller, row: MediaRow): Media {
-  const { storageKey, thumbKey, createdAt, ...shown } = row;
   return {
-    ...shown,
+    ...row,
     canDelete: mayDelete(caller, row),
-    createdAt: toVenueTime(createdAt, caller.wedding.timeZone),
+    createdAt: toVenueTime(row.createdAt, caller.wedding.timeZone),
     url: signedUrl(context, caller, FULL_FILES, row.id),
     thumbUrl: signedUrl(context, caller, THUMBNAIL_FILES, row.id),
   };

@@ -29,11 +29,11 @@ export const findSeenWish = (db: Db, caller: MemberCaller, id: string) =>
 export const toWish = (
   context: Context,
   caller: MemberCaller,
-  { photoKey, createdAt, ...wish }: InferResult<ReturnType<typeof wishesSeenBy>>[number],
+  wish: InferResult<ReturnType<typeof wishesSeenBy>>[number],
 ): Wish => ({
   ...wish,
-  photoUrl: photoKey && signedUrl(context, caller, WISH_FILES, wish.id),
-  createdAt: toVenueTime(createdAt, caller.wedding.timeZone),
+  photoUrl: wish.photoKey && signedUrl(context, caller, WISH_FILES, wish.id),
+  createdAt: toVenueTime(wish.createdAt, caller.wedding.timeZone),
 });
 
 export async function addWish(
