@@ -12,6 +12,9 @@ describe('an invite code', () => {
     'Your code: ZZZZZZZZ, or open https://wedding.example/i/abc123?from=chat#k7pm2xqd',
     'Dress code: SPARKLES\nYour invite code: *K7PM 2XQD*',
     'Your code is K7PM2XQD',
+    '*K7PM 2XQD*',
+    '“K7PM2XQD”.',
+    'https://wedding.example/i/abc123%23K7PM2XQD',
     'आपका कोड: K7PM2XQD',
   ])('is found in %j', (text) => {
     expect(findInviteCode(text)).toBe('K7PM2XQD');

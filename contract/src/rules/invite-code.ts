@@ -4,7 +4,7 @@ export const inviteCodeLength = 8;
 
 const half = `[${codeAlphabet}]{4}`;
 const wholeCode = new RegExp(`^${half}${half}$`);
-const codeInLink = new RegExp(`/i/[\\w-]+/?(?:\\?[^\\s#]*)?#(${half}${half})(?![A-Z0-9])`, 'i');
+const codeInLink = new RegExp(`/i/[\\w-]+/?(?:\\?[^\\s#]*)?(?:#|%23)(${half}${half})(?![A-Z0-9])`, 'i');
 const afterLabel = (gap: string) =>
   new RegExp(`(?:\\bcode|कोड)${gap}[\\s*_"'“]*(${half}[\\s\\p{Pd}]?${half})(?![A-Z0-9])`, 'iu');
 // "Dress code: SPARKLES" has a label and a code's shape too.
@@ -21,7 +21,8 @@ export const isInviteCode = (code: string): boolean => wholeCode.test(code);
  * A bare word in a message never counts, since SATURDAY has a code's shape.
  */
 export function findInviteCode(text: string): string | null {
-  const whole = tidyCode(text);
+  // Copied from a message, a code brings its bold marks, quotes or full stop along.
+  const whole = tidyCode(text).replace(/[\p{P}`~]/gu, '');
   if (isInviteCode(whole)) return whole;
   const message = text
     .replace(/\p{Cf}/gu, '')

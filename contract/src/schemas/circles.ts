@@ -30,4 +30,3 @@ export const circleMember = z.object({
 export type CircleMember = z.infer<typeof circleMember>;
 
 export const requestDecision = z.object({ status: z.enum(['member', 'denied']) });
-export type RequestDecision = z.infer<typeof requestDecision>;

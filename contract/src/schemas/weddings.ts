@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cardDesigns, hostRoles, languages } from '../choices';
 import { limits } from '../limits';
-import { calendarDate, id, optionalText, phoneInput, requiredText } from './common';
+import { calendarDate, dateInput, id, optionalText, phoneInput, requiredText } from './common';
 
 const mealChoice = z.object({ id: z.string().regex(/^[\w-]{1,40}$/), name: requiredText(limits.mealName) });
 export type MealChoice = z.infer<typeof mealChoice>;
@@ -9,8 +9,8 @@ export type MealChoice = z.infer<typeof mealChoice>;
 export const newWedding = z.object({
   partnerA: requiredText(limits.name),
   partnerB: requiredText(limits.name),
-  startDate: calendarDate,
-  endDate: calendarDate,
+  startDate: dateInput,
+  endDate: dateInput,
   moderationOn: z.boolean(),
   /** Empty: the title follows the couple's names. */
   title: optionalText(limits.title),
@@ -24,7 +24,7 @@ export const weddingChange = newWedding
     partnerBHindi: optionalText(limits.name),
     city: optionalText(limits.name),
     cityHindi: optionalText(limits.name),
-    replyBy: calendarDate.nullable(),
+    replyBy: dateInput.nullable(),
     contactName: optionalText(limits.name),
     contactPhone: phoneInput.nullable(),
     cardDesign: z.enum(cardDesigns),

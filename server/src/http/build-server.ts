@@ -8,16 +8,22 @@ import { version } from '../../../package.json';
 import type { Context } from '../context';
 import { features } from '../features';
 import { MINUTE } from '../lib/clock';
+import { Refusal } from '../lib/refusal';
 import { installErrorReplies, sendError } from './errors';
 import { installGate } from './gate';
 import { route } from './route';
 import { installSecurityHeaders } from './security-headers';
 
-/** Some clients label every request as JSON, including those with no body. */
-function acceptEmptyJson(app: FastifyInstance): void {
+/** Clients label a request that has no body too: some as JSON, and axios and curl as a form. */
+function acceptEmptyBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     text ? parseJson(request, text, done) : done(null, undefined),
+  );
+  const message = 'Send a body as application/json, and an upload as multipart/form-data.';
+  app.removeContentTypeParser('text/plain');
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, text, done) =>
+    done(text ? new Refusal('invalid_input', { message }) : null, undefined),
   );
 }
 
@@ -33,7 +39,7 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
     frameworkErrors: (error, _request, reply) => void sendError(error, reply),
   });
   app.setSerializerCompiler(serializerCompiler);
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
   installErrorReplies(app, context);
   installGate(app, context);
   await installSecurityHeaders(app, settings);

@@ -2,14 +2,15 @@ import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js'
 import { LRUCache } from 'lru-cache';
 import { Refusal } from './refusal';
 
-const DEVANAGARI_ZERO = 0x966;
+/** Each script from Devanagari to Malayalam keeps its digits at code points that end in 6 to F. */
+export const withLatinDigits = (text: string): string =>
+  text.replace(/(?=\p{Nd})[\u0966-\u0d6f]/gu, (digit) => String((digit.charCodeAt(0) % 16) - 6));
 
 /** The number in E.164, or null if the text is not exactly one valid number. */
 export function readPhone(typed: string, defaultCountry: CountryCode = 'IN'): string | null {
-  const plain = typed
+  const plain = withLatinDigits(typed)
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
     .trim()
     .replace(/^\(\+/, '+(');
   const number = parsePhoneNumberFromString(plain, { defaultCountry, extract: false });
