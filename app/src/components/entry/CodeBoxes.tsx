@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { codeKeyboard } from '../../services/keyboard';
 import { Field, type FieldText } from '../forms/Field';
 import { Txt } from '../ui/Txt';
 
@@ -36,6 +37,7 @@ export function CodeBoxes({ label, hint, error, length, ...input }: Props) {
           aria-label={label}
           aria-invalid={Boolean(error)}
           autoFocus
+          keyboardType={codeKeyboard}
           caretHidden
           autoCorrect={false}
           spellCheck={false}

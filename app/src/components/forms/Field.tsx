@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { announce } from '../../services/screenReader';
 import { palette } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Txt } from '../ui/Txt';
@@ -12,6 +13,9 @@ export interface FieldText {
 
 /** A label above a control, with its error or hint below. */
 export function Field({ label, hint, error, children }: FieldText & { children: ReactNode }) {
+  useEffect(() => {
+    if (error) announce(error);
+  }, [error]);
   return (
     <View className="gap-1.5">
       <Txt variant="label">{label}</Txt>
@@ -19,7 +23,7 @@ export function Field({ label, hint, error, children }: FieldText & { children: 
       {error ? (
         <View className="flex-row items-center gap-1.5">
           <Icon name="alert-circle" size={16} color={palette.sindoor} />
-          <Txt variant="secondary" tone="accent" role="alert" aria-live="assertive" className="flex-1">
+          <Txt variant="secondary" tone="accent" role="alert" className="flex-1">
             {error}
           </Txt>
         </View>

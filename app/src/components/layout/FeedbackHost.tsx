@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Snackbar } from 'react-native-paper';
+import { useKeyboardHeight } from '../../services/keyboard';
 import { dismissSnack, useFeedback } from '../../store/feedback';
 import { paperTheme } from '../../theme/libraryThemes';
 import { Button } from '../ui/Button';
@@ -12,6 +13,7 @@ const clearOfTabsAndFooter = 76;
 export function FeedbackHost() {
   const { t } = useTranslation();
   const { question, snack } = useFeedback();
+  const bottom = useKeyboardHeight() + clearOfTabsAndFooter;
   return (
     <>
       {snack && (
@@ -22,7 +24,7 @@ export function FeedbackHost() {
           duration={snack.action ? 7000 : 3500}
           action={snack.action}
           onDismiss={dismissSnack}
-          wrapperStyle={{ bottom: clearOfTabsAndFooter, maxWidth: 560, alignSelf: 'center' }}
+          wrapperStyle={{ bottom, maxWidth: 560, alignSelf: 'center' }}
         >
           <Txt variant="secondary" tone="light">
             {snack.message}
@@ -31,6 +33,7 @@ export function FeedbackHost() {
       )}
       {question && (
         <Modal
+          aboveOthers
           title={question.title}
           onClose={() => question.answer(false)}
           actions={

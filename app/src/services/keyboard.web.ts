@@ -1,0 +1,3 @@
+export const codeKeyboard = 'default';
+
+export const useKeyboardHeight = (): number => 0;
