@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { watchInviteLinks } from '../src/services/inviteLinks';
 import { beginGuestSession, beginHostSession, endSession, readStoredSessions, useSession } from '../src/store/session';
 
@@ -47,4 +47,28 @@ test('links sign in from a cold start and while the app runs', async () => {
   tap({ url: 'weddingcompanion://i/a1B2c3#r4tv8wzn' });
   tap({ url: 'weddingcompanion://elsewhere' });
   expect(codes).toEqual(['K7PM2XQD', 'R4TV8WZN']);
+});
+
+test('a link that opens a new window of the running app is followed, once', async () => {
+  const launchLink = jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
+  const listen = jest.spyOn(AppState, 'addEventListener');
+  const codes: string[] = [];
+  await watchInviteLinks((code) => codes.push(code));
+  const changeState = listen.mock.lastCall![1];
+  for (const code of ['K7PM2XQD', 'K7PM2XQD', 'R4TV8WZN']) {
+    launchLink.mockResolvedValue(`https://wedding.example/i/a1B2c3#${code}`);
+    changeState('active');
+  }
+  await waitFor(() => expect(codes).toEqual(['K7PM2XQD', 'R4TV8WZN']));
+});
+
+test('a keystore that throws neither stops the app nor a sign-in', () => {
+  const fail = () => {
+    throw new Error('Could not decrypt the value');
+  };
+  jest.mocked(SecureStore.getItem).mockImplementationOnce(fail);
+  jest.mocked(SecureStore.setItem).mockImplementationOnce(fail);
+  expect(readStoredSessions()).toEqual({ role: null, guest: null, host: null });
+  beginGuestSession(asha);
+  expect(useSession.getState().guest).toEqual(asha);
 });
