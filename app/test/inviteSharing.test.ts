@@ -98,9 +98,9 @@ test('the share sheet gets the card with its text, which is also copied', async 
   expect(setStringAsync).toHaveBeenCalledWith(letter.text);
 });
 
-test('a closed share sheet is no sending', async () => {
+test('a closed share sheet is no sending, though on Android only the host can tell', async () => {
   share.open.mockResolvedValue({ success: false, dismissedAction: true, message: '' });
-  expect(await sendCardWithText(letter, card)).toBe('cancelled');
+  expect(await sendCardWithText(letter, card)).toBe(Platform.OS === 'android' ? 'unknown' : 'cancelled');
 });
 
 test('the card alone goes through expo-sharing, which tells nothing of the result', async () => {

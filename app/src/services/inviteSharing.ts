@@ -70,7 +70,9 @@ export async function sendCardWithText({ phone, text }: Letter, card: CardFile):
     ? // The native side looks for the key alone, so a missing number must leave it out.
       await Share.shareSingle({ ...content, social, ...(phone && { whatsAppNumber: whatsAppNumber(phone) }) })
     : await Share.open({ ...content, failOnCancel: false });
-  return success ? 'handedOver' : 'cancelled';
+  if (success) return 'handedOver';
+  // Android's chooser passes on the picked app's own result, and most answer "cancelled" even after sending.
+  return Platform.OS === 'android' ? 'unknown' : 'cancelled';
 }
 
 /** expo-sharing answers alike whether the host picked an app or closed the sheet. */
