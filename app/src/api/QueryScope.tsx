@@ -19,6 +19,8 @@ declare module '@tanstack/react-query' {
 }
 
 const retryEveryMs = 8000;
+// Android can't read back a stored value above 2 MB, and the schedule would be lost along with a long feed.
+const mostSavedPages = 4;
 
 function createClient(): QueryClient {
   return new QueryClient({
@@ -53,6 +55,7 @@ function persistenceFor(identity: string | null): Omit<PersistQueryClientOptions
       // What failed to refresh is still the last good data.
       serialize: (saved) =>
         JSON.stringify(saved, function (this: { dataUpdatedAt?: number }, key, value: unknown) {
+          if (key === 'pages' || key === 'pageParams') return (value as unknown[]).slice(0, mostSavedPages);
           if (this.dataUpdatedAt === undefined) return value;
           if (key === 'status') return 'success';
           if (key === 'isInvalidated') return true;

@@ -96,9 +96,9 @@ export async function send<Reply = void>(
   data?: object,
   config?: AxiosRequestConfig,
 ): Promise<Reply> {
-  // Without a body, Android would still declare a form's content type.
-  const headers = data ? config?.headers : { ...config?.headers, 'Content-Type': false };
-  return (await http.request<Reply>({ ...config, method, url, data, headers })).data;
+  // A write with no body can leave a phone declared as a form, which the server refuses.
+  const body = data ?? (method === 'DELETE' ? undefined : {});
+  return (await http.request<Reply>({ ...config, method, url, data: body })).data;
 }
 
 const keysOfUnanswered = new Map<string, string>();
