@@ -1,6 +1,6 @@
 import type { Db } from '../../db/database';
 import { guestIsInvited } from '../events/invitations';
-import { activeGuests, listedGuests } from '../guests/queries';
+import { activeGuests } from '../guests/queries';
 
 export const guestSummaries = (db: Db, weddingId: string) =>
   activeGuests(db, weddingId)
@@ -58,7 +58,7 @@ export async function waitingCounts(db: Db, weddingId: string) {
         .innerJoin('circleMembers', 'circleMembers.guestId', 'guests.id')
         .select(count)
         .where('circleMembers.status', '=', 'requested'),
-      listedGuests(db, weddingId)
+      activeGuests(db, weddingId)
         .innerJoin('songRequests', 'songRequests.guestId', 'guests.id')
         .select(count)
         .where('songRequests.status', '=', 'open'),

@@ -12,6 +12,7 @@ import { chunksOf } from '../../lib/lists';
 import { phoneOrNone } from '../../lib/phone';
 import { found, Refusal } from '../../lib/refusal';
 import { eventsOfGuest, setInvitations } from '../events/invitations';
+import { reportWithdrawal } from '../media/media';
 import { answersOf } from '../rsvps/queries';
 import { readEvents } from '../weddings/snapshot';
 import { issueCodes, newQrToken } from './codes';
@@ -149,6 +150,7 @@ export const regenerateCode = (context: Context, weddingId: string, id: string) 
 export const removeGuest = (context: Context, weddingId: string, id: string) =>
   context.db.write(async (tx) => {
     await readGuest(tx, weddingId, id);
+    await reportWithdrawal(context, tx, id);
     await tx.deleteFrom('guests').where('id', '=', id).execute();
     await cutOffGuest(context, tx, weddingId, id);
   });

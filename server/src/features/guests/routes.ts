@@ -8,6 +8,7 @@ import { addGuest, changeGuest, regenerateCode, removeGuest, revokeCode, updateG
 import { guestById, guestPageJson } from './list';
 import { toGuestView } from './present';
 import { readGuest } from './queries';
+import { noteVisit } from './visits';
 
 const codeActions = [
   { url: '/guests/:id/revoke', summary: "End a guest's code, sessions and QR", act: revokeCode },
@@ -85,8 +86,11 @@ export const guestRoutes: Feature = (app, context) => {
     summary: "The guest's own invite and wedding",
     access: 'guest',
     response: guestView,
-    handler: async ({ caller }) =>
-      toGuestView(context, caller.wedding, await readGuest(db.read, caller.wedding.id, caller.guest.id)),
+    async handler({ caller }) {
+      const invite = await readGuest(db.read, caller.wedding.id, caller.guest.id);
+      await noteVisit(context, invite);
+      return toGuestView(context, caller.wedding, invite);
+    },
   });
 
   route(app, {
