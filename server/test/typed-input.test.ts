@@ -1,6 +1,6 @@
 import type { Guest } from '@wedding/contract/schemas/guests';
 import { expect, test } from 'vitest';
-import { addEvent, addGuest, hostWithWedding } from './support';
+import { addEvent, addGuest, hostWithWedding, lastCodeFor, somePhone } from './support';
 import { serverForFile } from './support/use-server';
 
 const server = await serverForFile({ now: '2027-02-01T12:00:00+05:30' });
@@ -26,8 +26,7 @@ test('null empties an optional text, and leaving it out keeps it', async () => {
 
 test('a name must have something to see', async () => {
   const reply = await host.send('POST', '/guests', { name: '\u200b \u200e', side: 'both', partySizeMax: 1 });
-  expect(reply.status).toBe(400);
-  expect(reply.body.fields).toHaveProperty('name');
+  expect(reply.body.fields).toEqual({ name: { code: 'required' } });
   expect((await addGuest(host, { name: '👨‍👩‍👧' })).name).toBe('👨‍👩‍👧');
 });
 
@@ -61,4 +60,18 @@ test('JSON that is labelled as a form is refused with the reason', async () => {
   const { status, body } = await asForm.send('POST', '/announcements', { title: 'Bus', body: 'At six' });
   expect(status).toBe(400);
   expect(body.message).toContain('application/json');
+});
+
+test('a one-time code may be typed in Hindi digits, and pasted with direction marks', async () => {
+  const phone = somePhone();
+  await server.stranger.post('/host/otp', { phone });
+  const inHindi = lastCodeFor(server, phone).replace(/\d/g, (digit) => '०१२३४५६७८९'.charAt(Number(digit)));
+  expect(await server.stranger.post('/host/verify', { phone, code: `\u200e${inHindi}` })).toHaveProperty('token');
+});
+
+test('an import counts an emoji as one character, as the guest form does', async () => {
+  const name = '🌸'.repeat(100);
+  const form = new FormData();
+  form.append('file', new Blob([`Name,Side\n${name},Bride\n`]), 'guests.csv');
+  expect(await host.post('/guests/import?dryRun=true', form)).toMatchObject({ rows: [{ action: 'add', name }] });
 });

@@ -1,4 +1,5 @@
 import type { FieldProblem } from '@wedding/contract/errors';
+import { isInvisible } from '@wedding/contract/schemas/common';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import type { z } from 'zod';
 import type { Context } from '../context';
@@ -8,7 +9,7 @@ const MAX_FIELDS_REPORTED = 50;
 
 function problemOf(issue: z.core.$ZodIssue, input: unknown): FieldProblem {
   const value = issue.path.reduce((parent, key) => (parent as Record<PropertyKey, unknown> | undefined)?.[key], input);
-  if (value === undefined || value === null || (typeof value === 'string' && !value.trim()))
+  if (value === undefined || value === null || (typeof value === 'string' && isInvisible(value)))
     return { code: 'required' };
   if (issue.code === 'too_small') return { code: 'too_small', limit: Number(issue.minimum) };
   if (issue.code !== 'too_big') return { code: 'invalid' };

@@ -4,7 +4,7 @@ import { MINUTE } from '../../lib/clock';
 import { Refusal } from '../../lib/refusal';
 import { wasEverIssued } from '../guests/codes';
 import { openSession } from './sessions';
-import { throttle } from './throttle';
+import { countedTry, throttle } from './throttle';
 
 const WINDOW = 10 * MINUTE;
 const WRONG_CODES = { device: 5, address: 100 };
@@ -22,7 +22,7 @@ export async function enterInviteCode({ db, clock, live }: Context, { typed, add
   // Clients that send no id count as one device for each address.
   const device = deviceId ? `code-device:${deviceId}` : `code-no-device:${address}`;
 
-  const outcome = await db.write(async (tx) => {
+  return countedTry(db, async (tx) => {
     const now = clock.now();
     const wrongCodes = await throttle(
       tx,
@@ -52,6 +52,4 @@ export async function enterInviteCode({ db, clock, live }: Context, { typed, add
     live.send(tx, guest.weddingId, { hosts: true }, { type: 'guests.changed', data: { guestIds: [guest.id] } });
     return { guest, token: await openSession(tx, { guestId: guest.id, inviteCode: code }, now) };
   });
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
 }

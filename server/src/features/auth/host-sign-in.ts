@@ -1,24 +1,22 @@
-import { createHmac } from 'node:crypto';
 import type { HostSession, OtpSent } from '@wedding/contract/schemas/sessions';
 import type { Context } from '../../context';
 import { HOUR, MINUTE, SECOND } from '../../lib/clock';
-import { randomCode } from '../../lib/random';
+import { withLatinDigits } from '../../lib/phone';
+import { keyedDigest, randomCode } from '../../lib/random';
 import { Refusal } from '../../lib/refusal';
 import { openSession, userIdFor } from './sessions';
-import { throttle } from './throttle';
+import { countedTry, throttle } from './throttle';
 
 const CODE_LIFE = 5 * MINUTE;
 const RESEND_WAIT = 30 * SECOND;
 const TRIES = 5;
 const SENDS_AN_HOUR = { phone: 10, address: 100, server: 1000 };
 
-const keyed = (secret: string, text: string) => createHmac('sha256', secret).update(text).digest('base64url');
-
 export async function sendOneTimeCode(context: Context, phone: string, address: string): Promise<OtpSent> {
   const { db, clock, secret, sms, logError } = context;
   const code = randomCode(6, '0123456789');
-  const phoneKey = keyed(secret, phone);
-  const codeHash = keyed(secret, phone + code);
+  const phoneKey = keyedDigest(secret, phone);
+  const codeHash = keyedDigest(secret, phone + code);
 
   await db.write(async (tx) => {
     const now = clock.now();
@@ -63,8 +61,8 @@ export async function sendOneTimeCode(context: Context, phone: string, address: 
 }
 
 export async function verifyOneTimeCode({ db, clock, secret }: Context, phone: string, code: string) {
-  const phoneKey = keyed(secret, phone);
-  const outcome = await db.write(async (tx): Promise<HostSession | Refusal> => {
+  const phoneKey = keyedDigest(secret, phone);
+  return countedTry(db, async (tx): Promise<HostSession | Refusal> => {
     const now = clock.now();
     const sent = await tx
       .updateTable('oneTimeCodes')
@@ -75,13 +73,11 @@ export async function verifyOneTimeCode({ db, clock, secret }: Context, phone: s
       .returning(['codeHash', 'triesLeft'])
       .executeTakeFirst();
     if (!sent) return new Refusal('otp_expired', { field: 'code' });
-    if (sent.codeHash !== keyed(secret, phone + code.replace(/\s/g, ''))) {
+    if (sent.codeHash !== keyedDigest(secret, phone + withLatinDigits(code).replace(/\D/g, ''))) {
       return new Refusal('otp_wrong', { field: 'code', triesLeft: sent.triesLeft });
     }
     await tx.deleteFrom('oneTimeCodes').where('phoneKey', '=', phoneKey).execute();
     const userId = await userIdFor(tx, phone, now);
     return { token: await openSession(tx, { userId }, now), userId, phone };
   });
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
 }

@@ -1,4 +1,4 @@
-import type { Tx } from '../../db/database';
+import type { Database, Tx } from '../../db/database';
 import { MINUTE } from '../../lib/clock';
 import { digest } from '../../lib/random';
 import { Refusal } from '../../lib/refusal';
@@ -17,10 +17,17 @@ export interface Throttle {
   count(): Promise<void>;
 }
 
-/**
- * Holds the rules' rows until the write ends, so parallel tries are counted one by one.
- * Return a refusal from the write and throw it afterwards: throwing inside would undo the count.
- */
+/** A write that returns its refusal, to be thrown after the commit: throwing inside would undo the count of tries. */
+export async function countedTry<Result>(
+  db: Database,
+  attempt: (tx: Tx) => Promise<Result | Refusal>,
+): Promise<Result> {
+  const outcome = await db.write(attempt);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+/** Holds the rules' rows until the write ends, so parallel tries are counted one by one. */
 export async function throttle(tx: Tx, rules: ThrottleRule[], now: number): Promise<Throttle> {
   const states: (ThrottleRule & { key: string; times: number[]; lockedUntil: number })[] = [];
   for (const rule of rules) {

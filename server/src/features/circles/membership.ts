@@ -6,7 +6,7 @@ import { lockRow, type Tx } from '../../db/database';
 import type { GuestCaller } from '../../http/gate';
 import { HOUR, MINUTE } from '../../lib/clock';
 import { found, Refusal } from '../../lib/refusal';
-import { throttle } from '../auth/throttle';
+import { countedTry, throttle } from '../auth/throttle';
 import { mayRequestAt, readCircle, readListedCircle, standingsOf, type Standing } from './queries';
 
 interface Place {
@@ -56,7 +56,7 @@ export const requestAccess = (context: Context, caller: GuestCaller, circleId: s
 
 /** Makes the guest a member. For one who was removed, the code only makes a request. */
 export async function joinByCode(context: Context, caller: GuestCaller, typed: string): Promise<Standing> {
-  const outcome = await context.db.write(async (tx) => {
+  return countedTry(context.db, async (tx) => {
     await lockRow(tx, 'guests', caller.guest.id);
     const wrongCodes = await throttle(tx, [wrongCircleCodes(caller.guest.id)], context.clock.now());
     const locked = wrongCodes.refusal();
@@ -67,8 +67,6 @@ export async function joinByCode(context: Context, caller: GuestCaller, typed: s
     await wrongCodes.count();
     return wrongCodes.refusal() ?? new Refusal('circle_code_unknown', { field: 'code' });
   });
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
 }
 
 /** A host's decision on someone who has asked or joined. */

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { flag } from '../../db/columns';
 import type { Db, Tx } from '../../db/database';
 import type { EventRow } from '../../db/tables/core';
-import { found, invalidField, Refusal } from '../../lib/refusal';
+import { found, Refusal } from '../../lib/refusal';
 import { fromVenueTime } from '../../lib/venue-time';
 import { listedGuests } from '../guests/queries';
 import { readEvents, reviseWedding } from '../weddings/snapshot';
@@ -22,12 +22,6 @@ export const readEvent = async (db: Db, weddingId: string, id: string): Promise<
       .executeTakeFirst(),
   );
 
-function timeIn(field: 'startsAt' | 'endsAt', iso: string, timeZone: string): number {
-  // A slip such as the year 0027 would otherwise be read as 1927.
-  if (!iso.startsWith('2')) throw invalidField(field);
-  return fromVenueTime(iso, timeZone);
-}
-
 function pinAt(location: string) {
   const pin = location ? readPin(location) : { latitude: null, longitude: null };
   if (!pin) throw new Refusal('location_unreadable', { field: 'location' });
@@ -39,8 +33,8 @@ function withChange(event: EventRow, change: EventChange, timeZone: string): Eve
   const changed = {
     ...event,
     ...given,
-    ...(startsAt && { startsAt: timeIn('startsAt', startsAt, timeZone) }),
-    ...(endsAt && { endsAt: timeIn('endsAt', endsAt, timeZone) }),
+    ...(startsAt && { startsAt: fromVenueTime(startsAt, timeZone) }),
+    ...(endsAt && { endsAt: fromVenueTime(endsAt, timeZone) }),
     ...(location !== undefined && pinAt(location)),
     ...(mealsOn !== undefined && { mealsOn: flag(mealsOn) }),
   };

@@ -52,7 +52,7 @@ const divider = /^[\p{P}\s`=~+|]+$/u;
 
 function nameProblem(name: string, isExported: boolean): RowProblemCode | undefined {
   if (!name) return 'no_name';
-  if (name.length > limits.name) return 'name_too_long';
+  if ([...name].length > limits.name) return 'name_too_long';
   if (isExported) return undefined;
   // Excel's plain "CSV" writes a question mark for each Hindi letter.
   if (/\?\?|\ufffd/.test(name)) return 'name_garbled';

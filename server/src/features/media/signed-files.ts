@@ -1,11 +1,11 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { extname } from 'node:path';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { admit, type MemberCaller } from '../../http/gate';
 import { route } from '../../http/route';
-import { digest } from '../../lib/random';
+import { digest, keyedDigest } from '../../lib/random';
 import { found, Refusal } from '../../lib/refusal';
 
 type FileRoute = `/files/${string}`;
@@ -13,7 +13,7 @@ type FileRoute = `/files/${string}`;
 const contentTypes: Record<string, string> = { '.jpg': 'image/jpeg', '.mp4': 'video/mp4', '.webm': 'video/webm' };
 
 const signatureOf = (secret: string, ...signed: [FileRoute, id: string, weddingId: string, sessionId: string]) =>
-  createHmac('sha256', secret).update(signed.join(' ')).digest('base64url');
+  keyedDigest(secret, signed.join(' '));
 
 /** Image and video tags send no token, so the address says which session is asking. */
 export function signedUrl({ secret, publicUrl }: Context, caller: MemberCaller, path: FileRoute, id: string): string {
