@@ -5,6 +5,7 @@ import {
   addEvent,
   addGuest,
   button,
+  enlargeText,
   field,
   hostWithWedding,
   looksRight,
@@ -72,4 +73,7 @@ test('announcements are newest first, stay read after a restart, and can be read
   await openTab(page, 'Home');
   await sees(page, 'Every 20 minutes');
   await seesNo(page, '2 new');
+  await enlargeText(page);
+  await button(page, /Every 20 minutes/).scrollIntoViewIfNeeded();
+  await looksRight(page, 'home-announcement-large');
 });

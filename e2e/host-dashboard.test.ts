@@ -43,6 +43,10 @@ test('a new wedding is led through its steps as they are done', async () => {
   await button(page, 'Back').click();
   await addEvent(host);
   await button(steps, 'Import a list').waitFor();
+  await screenshot(page, 'host-dashboard-one-event');
+  await button(steps, 'Add another event').click();
+  await sees(page, 'New event');
+  await button(page, 'Back').click();
   const guest = await addGuest(host);
   await button(steps, 'Choose a design').waitFor();
   await screenshot(page, 'host-dashboard-steps');

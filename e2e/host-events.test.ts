@@ -50,6 +50,10 @@ test('an overnight event entered in Los Angeles is stored and shown in venue tim
   expect(await field(page, 'Name').inputValue()).toBe('Ceremony');
   expect(await field(page, 'Name in Hindi (optional)').inputValue()).toBe('विवाह');
   await screenshot(page, 'host-event-new');
+  await field(page, 'Name in Hindi (optional)').fill('सात फेरे');
+  await field(page, 'Name').fill('Baraat');
+  expect(await field(page, 'Name in Hindi (optional)').inputValue()).toBe('सात फेरे');
+  await field(page, 'Name in Hindi (optional)').clear();
   await field(page, 'Name').fill('Pheras');
   await choose(page, 'radio', 'Reception');
   await choose(page, 'radio', 'Ceremony');
@@ -83,7 +87,7 @@ test('an overnight event entered in Los Angeles is stored and shown in venue tim
   expect(await eventsOf(host)).toMatchObject([
     {
       name: 'Pheras',
-      nameHindi: '',
+      nameHindi: 'फेरे',
       type: 'ceremony',
       startsAt: '2027-03-13T23:00:00+05:30',
       endsAt: '2027-03-14T02:30:00+05:30',
@@ -152,7 +156,12 @@ test('a refused or unsent save keeps what was typed, and leaving asks first', as
 
 test('a duplicate keeps the guests, and a new audience says what it will do', async () => {
   const host = await newHost();
-  const sangeet = await addEvent(host, { ...evening, audience: 'selected', dressCode: 'Ready to dance' });
+  const sangeet = await addEvent(host, {
+    ...evening,
+    nameHindi: 'संगीत',
+    audience: 'selected',
+    dressCode: 'Ready to dance',
+  });
   const asha = await signInGuest(server, await addGuest(host, { eventIds: [sangeet.id] }));
   const farhan = await signedInGuest(host, { name: 'Farhan Qureshi' });
   const page = await eventsTab(host);
@@ -168,7 +177,7 @@ test('a duplicate keeps the guests, and a new audience says what it will do', as
   expect(await accessibilityFaults(page)).toEqual([]);
   expect(await eventsOf(asha)).toMatchObject([
     { name: 'Sangeet' },
-    { name: 'After-party', dressCode: 'Ready to dance' },
+    { name: 'After-party', nameHindi: '', dressCode: 'Ready to dance' },
   ]);
   expect(await eventsOf(farhan)).toEqual([]);
 

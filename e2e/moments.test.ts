@@ -19,7 +19,8 @@ import {
   text,
   type TestHost,
 } from './support';
-import { chooseFiles, drawnPhoto, expectThumbnails, thumbnails, upload } from './support/moments';
+import { chooseFiles } from './support/files';
+import { drawnPhoto, expectThumbnails, thumbnails, upload } from './support/moments';
 
 const site = await siteForFile();
 

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
@@ -14,6 +13,7 @@ import {
   siteForFile,
   text,
 } from './support';
+import { downloadFrom } from './support/files';
 import { answer, card, showsAnswer, threeDayWedding } from './support/guest-schedule';
 import { qrAfterMessenger } from './support/sharing';
 
@@ -27,8 +27,7 @@ async function catchLinks(page: Page): Promise<string[]> {
 }
 
 async function downloadCalendar(page: Page, label: string) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, label).tap()]);
-  const calendar = ICAL.Component.fromString(await readFile(await download.path(), 'utf8'));
+  const calendar = ICAL.Component.fromString(await downloadFrom(page, label));
   return calendar.getAllSubcomponents('vevent').map((event) => new ICAL.Event(event));
 }
 

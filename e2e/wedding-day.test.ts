@@ -118,8 +118,8 @@ test('a host builds and reorders the lineup, and a guest follows it live', async
   await sees(page, '9 min in all.');
 
   await expect
-    .poll(() => guestPage.getByText(/^The .* min$/).allInnerTexts())
-    .toEqual(['The couple · Raabta · 4 min', 'The cousins · 5 min']);
+    .poll(() => guestPage.getByText(/^The .*\smin$/).allInnerTexts())
+    .toEqual(['The couple · Raabta · 4\u00a0min', 'The cousins · 5\u00a0min']);
   await guestPage.getByText('The cousins').scrollIntoViewIfNeeded();
   await looksRight(guestPage, 'guest-lineup');
 });

@@ -14,7 +14,8 @@ import {
   signInHost,
   siteForFile,
 } from './support';
-import { chooseFiles, drawnPhoto, expectThumbnails } from './support/moments';
+import { chooseFiles } from './support/files';
+import { drawnPhoto, expectThumbnails } from './support/moments';
 
 const site = await siteForFile();
 

@@ -1,21 +1,15 @@
-import type { FileChooser, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { demoPictures } from '../../server/src/demo/pictures';
+import { chooseFiles, type Files } from './files';
 import { button } from './phone';
-
-type Files = Parameters<FileChooser['setFiles']>[0];
 
 export const drawnPhoto = async (name: keyof typeof demoPictures) => ({
   name: `${name}.png`,
   mimeType: 'image/png',
   buffer: await sharp(Buffer.from(demoPictures[name])).png().toBuffer(),
 });
-
-export async function chooseFiles(page: Page, buttonName: string, files: Files): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, buttonName).click()]);
-  await chooser.setFiles(files);
-}
 
 /** From a wall, through the upload sheet. */
 export async function upload(page: Page, files: Files): Promise<void> {

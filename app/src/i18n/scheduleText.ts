@@ -1,13 +1,16 @@
 import { t } from 'i18next';
 import type { Language } from '@wedding/contract/choices';
 import type { Meals } from '@wedding/contract/schemas/rsvps';
-import type { MealChoice } from '@wedding/contract/schemas/weddings';
+import type { MealChoice, Wedding } from '@wedding/contract/schemas/weddings';
 import type { Move, TimeAndPlace } from '../utils/eventNews';
 import type { Answer } from '../utils/guestAnswers';
 import { formatDay, formatTimeSpan } from './dates';
-import { mealName } from './names';
+import { coupleNames, mealName } from './names';
 
 export const dotted = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+export const weddingName = (wedding: Wedding, language: Language): string =>
+  wedding.hasOwnTitle ? wedding.title : coupleNames(wedding, language);
 
 /** "Attending · 3 people". */
 export const describeAnswer = (answer: Pick<Answer, 'status' | 'headcount'> | null | undefined): string =>

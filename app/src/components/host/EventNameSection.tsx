@@ -1,8 +1,9 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { eventTypes, type EventType, type Language } from '@wedding/contract/choices';
+import { eventTypes, type EventType } from '@wedding/contract/choices';
 import { limits } from '@wedding/contract/limits';
 import type { EventDraft } from '../../utils/eventDraft';
+import { usualHindiName } from '../../utils/hindiEventNames';
 import { Field } from '../forms/Field';
 import { FormText } from '../forms/FormControls';
 import { ChipChoice } from '../ui/Chips';
@@ -14,22 +15,20 @@ export function EventNameSection() {
   const { t } = useTranslation();
   const { control, getValues, setValue } = useFormContext<EventDraft>();
   const type = useWatch({ control, name: 'type' });
-  const suggestion = (of: EventType, lng: Language) => (of === 'other' ? '' : t(`eventTypes.${of}`, { lng }));
+  const suggestion = (of: EventType) => (of === 'other' ? '' : t(`eventTypes.${of}`, { lng: 'en' }));
 
-  /** A suggestion replaces only an earlier suggestion, never the host's own words. */
-  function pickType(picked: EventType) {
-    const { name, nameHindi } = getValues();
-    setValue('type', picked, asEdit);
-    if (name && name !== suggestion(type, 'en')) return;
-    setValue('name', suggestion(picked, 'en'), asEdit);
-    if (!nameHindi || nameHindi === suggestion(type, 'hi')) setValue('nameHindi', suggestion(picked, 'hi'), asEdit);
+  // A suggestion replaces only an earlier suggestion, never the host's own words.
+  function rename(name: string) {
+    const before = getValues();
+    if (!before.nameHindi || before.nameHindi === usualHindiName(before.name))
+      setValue('nameHindi', usualHindiName(name), asEdit);
+    setValue('name', name, asEdit);
   }
 
-  /** A suggested Hindi name would no longer say the same as the new name. */
-  function rename(name: string) {
-    if (getValues('name') === suggestion(type, 'en') && getValues('nameHindi') === suggestion(type, 'hi'))
-      setValue('nameHindi', '', asEdit);
-    setValue('name', name, asEdit);
+  function pickType(picked: EventType) {
+    const name = getValues('name');
+    setValue('type', picked, asEdit);
+    if (!name || name === suggestion(type)) rename(suggestion(picked));
   }
 
   return (

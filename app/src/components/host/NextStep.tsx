@@ -20,8 +20,9 @@ export function NextStep({ wedding, dashboard }: { wedding: Wedding; dashboard: 
   const next = steps.find(({ done }) => !done)?.step;
   if (!next) return null;
 
+  const addEvent = () => navigate('EventEditor');
   const actions: Record<SetupStep, [label: string, onPress: () => void][]> = {
-    events: [[t('events.add'), () => navigate('EventEditor')]],
+    events: [[t('events.add'), addEvent]],
     guests: [
       [t('setup.import'), () => navigate('ImportGuests')],
       [t('setup.addOne'), () => navigate('GuestEditor')],
@@ -71,9 +72,22 @@ export function NextStep({ wedding, dashboard }: { wedding: Wedding; dashboard: 
               </View>
             </View>
           ) : (
-            <Txt tone="muted" className="flex-1">
-              {t(done ? `setup.${step}Done` : `setup.${step}`)}
-            </Txt>
+            <View className="flex-1 items-start">
+              <Txt tone="muted" className="max-w-full">
+                {t(done ? `setup.${step}Done` : `setup.${step}`)}
+              </Txt>
+              {/* A list's columns can match only the events that exist when it is imported. */}
+              {step === 'events' && next === 'guests' && (
+                <Button
+                  compact
+                  kind="text"
+                  icon="add"
+                  className="-ml-3"
+                  label={t('events.addAnother')}
+                  onPress={addEvent}
+                />
+              )}
+            </View>
           )}
         </View>
       ))}

@@ -3,27 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Dashboard } from '@wedding/contract/schemas/dashboard';
 import type { Wedding } from '@wedding/contract/schemas/weddings';
-import { useCramped } from '../../hooks/useCramped';
 import { useGuestShortcuts } from '../../hooks/useGuestShortcuts';
 import { useNow } from '../../hooks/useNow';
 import { useLanguage } from '../../i18n';
 import { daysBetween, formatDateRange, venueDayAt } from '../../i18n/dates';
-import { cityName, coupleNames } from '../../i18n/names';
+import { cityName } from '../../i18n/names';
 import { dotted } from '../../i18n/scheduleText';
 import { palette } from '../../theme/tokens';
+import { CoupleNames } from '../schedule/CoupleNames';
 import { HeroCard } from '../schedule/HeroCard';
 import { Txt } from '../ui/Txt';
-
-const longCouple = 24;
 
 export function WeddingHero({ wedding, dashboard }: { wedding: Wedding; dashboard: Dashboard }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { navigate } = useNavigation();
   const { showGuests } = useGuestShortcuts();
-  const cramped = useCramped();
   const { startDate, endDate } = wedding;
-  const couple = coupleNames(wedding, language);
   const today = venueDayAt(useNow(60_000), dashboard.serverTime);
   const place = cityName(wedding, language);
 
@@ -44,15 +40,7 @@ export function WeddingHero({ wedding, dashboard }: { wedding: Wedding; dashboar
         <Txt variant="label" tone="light">
           {stage()}
         </Txt>
-        <Txt
-          variant={cramped ? 'section' : couple.length > longCouple ? 'heading' : 'couple'}
-          role="heading"
-          aria-level={1}
-          maxFontSizeMultiplier={1.3}
-          style={{ color: palette.gold }}
-        >
-          {couple}
-        </Txt>
+        <CoupleNames wedding={wedding} color={palette.gold} inset={40} />
         <Txt variant="secondary" tone="light">
           {dotted(formatDateRange(startDate, endDate, 'long', language), place)}
         </Txt>

@@ -67,12 +67,12 @@ export function ReplyDialog({ schedule, onClose }: { schedule: GuestSchedule; on
           </Headcount>
         </View>
       )}
-      {waiting.map((event) => (
-        <EventLine key={event.id} event={event} />
-      ))}
       {waiting.some(({ mealsOn }) => mealsOn) && (
         <MealsDisclosure choices={wedding.mealChoices} {...party} onChange={(meals) => setParty({ ...party, meals })} />
       )}
+      {waiting.map((event) => (
+        <EventLine key={event.id} event={event} />
+      ))}
       <Txt variant="caption">{t(events.some(({ rsvp }) => rsvp) ? 'rsvp.attendAllKeeps' : 'rsvp.attendAllLater')}</Txt>
     </Modal>
   );

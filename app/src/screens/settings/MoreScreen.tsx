@@ -5,6 +5,8 @@ import { AccountRows } from '../../components/host/AccountRows';
 import { Screen } from '../../components/layout/Screen';
 import { LanguageChoice } from '../../components/settings/LanguageChoice';
 import { Row, RowGroup, SectionTitle } from '../../components/ui/Rows';
+import { useLanguage } from '../../i18n';
+import { weddingName } from '../../i18n/scheduleText';
 
 const sections = [
   {
@@ -33,8 +35,10 @@ const sections = [
 export function MoreScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const language = useLanguage();
+  const wedding = useHostedWedding().data;
   return (
-    <Screen title={t('tabs.More')} subtitle={useHostedWedding().data?.title}>
+    <Screen title={t('tabs.More')} subtitle={wedding && weddingName(wedding, language)}>
       {sections.flatMap(({ title, rows }) => [
         <SectionTitle key={title}>{t(`more.${title}`)}</SectionTitle>,
         <RowGroup key={`${title} rows`}>

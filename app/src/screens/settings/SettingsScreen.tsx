@@ -6,15 +6,18 @@ import { LanguageChoice } from '../../components/settings/LanguageChoice';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { Row, RowGroup } from '../../components/ui/Rows';
 import { useBecomeHost } from '../../hooks/useBecomeHost';
+import { useLanguage } from '../../i18n';
+import { dotted, weddingName } from '../../i18n/scheduleText';
 import { useSession } from '../../store/session';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const view = useGuestView().data;
+  const language = useLanguage();
+  const { guest, wedding } = useGuestView().data ?? {};
   const isAlsoHost = useSession(({ host }) => host !== null);
   return (
-    <Screen title={t('tabs.Settings')} subtitle={view && `${view.guest.name} · ${view.wedding.title}`}>
+    <Screen title={t('tabs.Settings')} subtitle={dotted(guest?.name, wedding && weddingName(wedding, language))}>
       <LanguageChoice />
       <RowGroup>
         <Row
