@@ -2,7 +2,10 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-    // Takes only the Paper components that we import.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    env: {
+      // Takes only the Paper components that we import.
+      production: { plugins: ['react-native-paper/babel'] },
+      test: { plugins: ['./test/support/importAsRequire.js'] },
+    },
   };
 };
