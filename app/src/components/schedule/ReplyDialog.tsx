@@ -67,8 +67,14 @@ export function ReplyDialog({ schedule, onClose }: { schedule: GuestSchedule; on
           </Headcount>
         </View>
       )}
-      {waiting.some(({ mealsOn }) => mealsOn) && (
-        <MealsDisclosure choices={wedding.mealChoices} {...party} onChange={(meals) => setParty({ ...party, meals })} />
+      {waiting.some(({ mealsOn }) => mealsOn) && wedding.mealChoices.length > 0 && (
+        <View className="border-b border-line pb-2">
+          <MealsDisclosure
+            choices={wedding.mealChoices}
+            {...party}
+            onChange={(meals) => setParty({ ...party, meals })}
+          />
+        </View>
       )}
       {waiting.map((event) => (
         <EventLine key={event.id} event={event} />

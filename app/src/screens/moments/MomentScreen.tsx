@@ -10,7 +10,7 @@ import { MomentActions, MomentDetails } from '../../components/moments/MomentDet
 import { shownItems } from '../../components/moments/PagedList';
 import { StatusPill } from '../../components/moments/Thumbnail';
 import { RoundButton } from '../../components/ui/RoundButton';
-import { EmptyState, Loaded, LoadingState } from '../../components/ui/States';
+import { Loaded, LoadingState } from '../../components/ui/States';
 import type { ScreenProps } from '../../navigation/types';
 
 /** The full-screen viewer. It closes when its item is deleted or can no longer be seen. */
@@ -31,9 +31,7 @@ export function MomentScreen({ route, navigation }: ScreenProps<'Moment'>) {
   if (!item) {
     return (
       <Screen>
-        <Loaded query={feed}>
-          {() => (isGone ? <EmptyState icon="images-outline" message={t('errors.not_found')} /> : <LoadingState />)}
-        </Loaded>
+        <Loaded query={feed}>{() => <LoadingState />}</Loaded>
       </Screen>
     );
   }
