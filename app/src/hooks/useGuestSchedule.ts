@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { GuestView } from '@wedding/contract/schemas/sessions';
 import { useEvents, useGuestView } from '../api/wedding';
@@ -19,14 +20,18 @@ export function useGuestSchedule() {
   const view = useGuestView();
   const events = useEvents();
   const now = useNow();
-  const data: GuestSchedule | undefined = view.data &&
-    events.data && {
-      wedding: view.data.wedding,
-      guest: view.data.guest,
-      events: events.data,
-      waiting: events.data.filter((event) => awaitsReply(event, now)),
-      now,
-      today: venueDayAt(now, view.data.serverTime),
-    };
+  const data = useMemo(
+    (): GuestSchedule | undefined =>
+      view.data &&
+      events.data && {
+        wedding: view.data.wedding,
+        guest: view.data.guest,
+        events: events.data,
+        waiting: events.data.filter((event) => awaitsReply(event, now)),
+        now,
+        today: venueDayAt(now, view.data.serverTime),
+      },
+    [view.data, events.data, now],
+  );
   return { data, error: view.error ?? events.error, refetch: () => Promise.all([view.refetch(), events.refetch()]) };
 }

@@ -1,9 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { RsvpStatus } from '@wedding/contract/choices';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { OwnInvite } from '@wedding/contract/schemas/guests';
-import { useEvents } from '../api/wedding';
+import { eventsQuery } from '../api/wedding';
 import { tick } from '../services/haptics';
 import { markSaved, tapAnswer, useLatestTap } from '../store/rsvpTaps';
 import { isSameAnswer, usualParty, withStatus, type Answer } from '../utils/guestAnswers';
@@ -14,8 +14,8 @@ export function useRsvp(event: WeddingEvent, guest: OwnInvite) {
   const seat = { guestId: guest.id, eventId: event.id };
   const tap = useLatestTap(seat);
   // Not `event.rsvp`: when a tap settles, this renders before the parent does.
-  const events = useEvents().data ?? [];
-  const stored = events.find(({ id }) => id === event.id)?.rsvp ?? null;
+  const stored =
+    useQuery({ ...eventsQuery, select: (events) => events.find(({ id }) => id === event.id)?.rsvp }).data ?? null;
 
   const saving = tap?.state === 'saving';
   const answer = saving ? tap.answer : stored;
@@ -32,7 +32,7 @@ export function useRsvp(event: WeddingEvent, guest: OwnInvite) {
   }
 
   function choose(status: RsvpStatus) {
-    const { headcount, meals } = usualParty(events, guest.partySizeMax);
+    const { headcount, meals } = usualParty(client.getQueryData(eventsQuery.queryKey) ?? [], guest.partySizeMax);
     save(withStatus(status, answer, { headcount, meals: event.mealsOn ? meals : {} }));
   }
 

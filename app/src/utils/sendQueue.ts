@@ -23,11 +23,11 @@ export const newRound = (guests: readonly Guest[]): Round => ({
   remindedUpTo: guests.reduce((newest, guest) => Math.max(newest, remindedMs(guest)), 0),
 });
 
+const awaitsAnswer = (guest: Guest, eventId: string) => guest.eventIds.includes(eventId) && !rsvpFor(guest, eventId);
+
 /** The guest's events that they can still answer, and haven't. */
 export const unansweredEvents = (guest: Guest, events: readonly WeddingEvent[], nowMs: number): WeddingEvent[] =>
-  events.filter(
-    ({ id, startsAt }) => guest.eventIds.includes(id) && !rsvpFor(guest, id) && isRsvpOpen(Date.parse(startsAt), nowMs),
-  );
+  events.filter(({ id, startsAt }) => awaitsAnswer(guest, id) && isRsvpOpen(Date.parse(startsAt), nowMs));
 
 export const dueInvitation = (guests: readonly Guest[]): Guest[] =>
   guests.filter((guest) => statusOf(guest) === 'not_sent');
@@ -35,10 +35,11 @@ export const dueInvitation = (guests: readonly Guest[]): Guest[] =>
 /** Those who were never reminded come first, then those reminded longest ago. */
 export function dueReminder(guests: readonly Guest[], events: readonly WeddingEvent[], round: Round, nowMs: number) {
   const sent = new Set(round.sent);
+  const open = events.filter(({ startsAt }) => isRsvpOpen(Date.parse(startsAt), nowMs));
   return guests
     .filter((guest) => guest.codeStatus === 'active' && guest.inviteStatus !== 'not_sent')
     .filter((guest) => !sent.has(guest.id) && remindedMs(guest) <= round.remindedUpTo)
-    .filter((guest) => unansweredEvents(guest, events, nowMs).length > 0)
+    .filter((guest) => guest.rsvps.length < guest.eventIds.length && open.some(({ id }) => awaitsAnswer(guest, id)))
     .sort((one, other) => remindedMs(one) - remindedMs(other));
 }
 

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useDeferredValue, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +34,8 @@ export function Screen({ children, left, right, footer, list, wide, onRefresh, s
   const isPushed = !useContext(BottomTabBarHeightContext);
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
+  // A tab's first visit shows its title at once, and draws the rest without holding up the next tap.
+  const content = useDeferredValue(true, isPushed) && children;
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-column'}`;
 
   const refresh = () => {
@@ -63,7 +65,7 @@ export function Screen({ children, left, right, footer, list, wide, onRefresh, s
             <View className="px-5 pb-2">
               <PageTitle {...title} />
             </View>
-            {children}
+            {content}
           </View>
         ) : (
           <ScrollView
@@ -76,7 +78,7 @@ export function Screen({ children, left, right, footer, list, wide, onRefresh, s
           >
             <View className={`${column} gap-3 px-5 pb-8`}>
               <PageTitle {...title} />
-              {children}
+              {content}
             </View>
           </ScrollView>
         )}

@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { memo, useDeferredValue, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useEventNews } from '../../hooks/useEventNews';
 import type { GuestSchedule } from '../../hooks/useGuestSchedule';
 import { useLanguage } from '../../i18n';
@@ -12,11 +12,11 @@ import { ScheduleCard } from './ScheduleCard';
 
 interface Props {
   schedule: GuestSchedule;
-  /** Called once, with where today starts, unless that is the top. */
-  onOpenAt: (y: number) => void;
+  /** Scrolled once, to where today starts. */
+  scroll: RefObject<ScrollView | null>;
 }
 
-export function ScheduleDays({ schedule, onOpenAt }: Props) {
+const Days = memo(function Days({ schedule, scroll }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const news = useEventNews(schedule);
@@ -30,7 +30,7 @@ export function ScheduleDays({ schedule, onOpenAt }: Props) {
       onLayout={({ nativeEvent }) => {
         if (day !== dayToOpen.current) return;
         dayToOpen.current = undefined;
-        if (index > 0) onOpenAt(nativeEvent.layout.y);
+        if (index > 0) scroll.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
       }}
     >
       <View className="flex-row flex-wrap items-center gap-x-2">
@@ -45,4 +45,9 @@ export function ScheduleDays({ schedule, onOpenAt }: Props) {
       ))}
     </View>
   ));
+});
+
+/** Redrawing every card, as the clock ticks or an answer is saved, gives way to the next tap. */
+export function ScheduleDays({ schedule, scroll }: Props) {
+  return <Days schedule={useDeferredValue(schedule)} scroll={scroll} />;
 }

@@ -62,7 +62,7 @@ export function ScheduleScreen() {
         {(schedule) =>
           hasEvents ? (
             <>
-              <ScheduleDays schedule={schedule} onOpenAt={(y) => scroll.current?.scrollTo({ y, animated: false })} />
+              <ScheduleDays schedule={schedule} scroll={scroll} />
               <HostNote note={schedule.guest.note} />
             </>
           ) : (
