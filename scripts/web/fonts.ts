@@ -14,6 +14,8 @@ const characters = (...ranges: [number, number][]) =>
     .join('');
 const punctuation: [number, number] = [0x200c, 0x2026];
 const latin = characters([0x20, 0x17f], punctuation);
+// The couple's font shares a slow link with the first download, so it keeps only letters.
+const names = characters([0x20, 0x7a], [0xc0, 0xff], [0x2019, 0x2019]) + 'ĀāĪīŪūŚś';
 const devanagari = characters([0x20, 0x7e], [0xb7, 0xb7], [0x900, 0x97f], punctuation);
 
 async function iconsInUse(): Promise<string> {
@@ -29,7 +31,7 @@ export async function writeFonts(webDir: string): Promise<string> {
   const google = '@expo-google-fonts';
   const fonts = [
     [fontNames.serif, `${google}/noto-serif/400Regular/NotoSerif_400Regular.ttf`, latin],
-    [fontNames.couple, `${google}/playfair-display/700Bold_Italic/PlayfairDisplay_700Bold_Italic.ttf`, latin],
+    [fontNames.couple, `${google}/playfair-display/700Bold_Italic/PlayfairDisplay_700Bold_Italic.ttf`, names],
     [fontNames.serifHindi, `${google}/noto-serif-devanagari/400Regular/NotoSerifDevanagari_400Regular.ttf`, devanagari],
     [fontNames.coupleHindi, `${google}/noto-serif-devanagari/700Bold/NotoSerifDevanagari_700Bold.ttf`, devanagari],
     [fontNames.icons, `${vectorIcons}/Fonts/Ionicons.ttf`, await iconsInUse()],

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { languages, type Language } from '@wedding/contract/choices';
+import { phoneLanguages } from '../services/phoneLanguages';
 import { showLanguage } from '../services/startPlatform';
 import { firstText } from './firstText';
 
@@ -10,10 +10,7 @@ const storageKey = 'language';
 const isLanguage = (code: unknown): code is Language => languages.some((language) => language === code);
 
 void i18next.use(initReactI18next).init({
-  lng:
-    getLocales()
-      .map(({ languageCode }) => languageCode)
-      .find(isLanguage) ?? 'en',
+  lng: phoneLanguages().find(isLanguage) ?? 'en',
   fallbackLng: 'en',
   resources: {},
   initAsync: false,

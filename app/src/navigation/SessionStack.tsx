@@ -6,7 +6,9 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { usePrefetchQuery } from '@tanstack/react-query';
 import { useState, type FunctionComponent } from 'react';
+import { eventsQuery, guestViewQuery } from '../api/wedding';
 import { WelcomeScreen } from '../screens/entry/WelcomeScreen';
 import { usesAddressBar } from '../services/address';
 import { uncoverApp } from '../services/startPlatform';
@@ -55,6 +57,13 @@ function layOut(sessions: Sessions) {
   return { start, pushed, linking };
 }
 
+/** Asks for Home's data before the screens are drawn, so that the wait and the work overlap. */
+function GuestHeadStart() {
+  usePrefetchQuery(guestViewQuery);
+  usePrefetchQuery(eventsQuery);
+  return null;
+}
+
 /** The screens of whoever is signed in. It is mounted anew for each identity. */
 export function SessionStack() {
   const [{ start, pushed, linking }] = useState(() => layOut(useSession.getState()));
@@ -71,6 +80,7 @@ export function SessionStack() {
       onReady={onReady}
       documentTitle={{ formatter: (options) => [options?.title, 'Wedding Companion'].filter(Boolean).join(' · ') }}
     >
+      {start.name === 'GuestTabs' && <GuestHeadStart />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {[[start.name, start] as const, ...pushed].map(([name, { screen }]) => (
           <Stack.Screen key={name} name={name} component={screen as FunctionComponent} />
