@@ -60,11 +60,9 @@ test("a family of four in America sees the venue's days and times", async () => 
   await looksRight(page, 'home-narrow');
   await openTab(page, 'Schedule');
   await sees(page, 'Venue time (IST)');
-  expect(await page.getByRole('heading', { level: 2 }).allTextContents()).toEqual([
-    'Friday 12 February',
-    'Saturday 13 February',
-    'Sunday 14 February',
-  ]);
+  await expect
+    .poll(() => page.getByRole('heading', { level: 2 }).allTextContents())
+    .toEqual(['Friday 12 February', 'Saturday 13 February', 'Sunday 14 February']);
   await sees(page.getByRole('heading', { name: 'Friday 12 February' }).locator('..'), 'Today');
   await sees(card(page, 'Pheras'), '9:30 am – 1:00 pm');
   await answer(card(page, 'Pheras'), 'Attending').tap();
