@@ -72,6 +72,8 @@ test.each(Object.entries(routes))('%s', async (route, [callers, callIn]) => {
     let outcome = exceptions[route]?.[person] ?? outcomes[callers][index];
     const staysInOwnWedding = outcome === OWN && !ours.test(JSON.stringify(call));
     if (outcome === OWN) outcome = staysInOwnWedding ? OK : 404;
+    // An earlier caller's deletion is erased in the background, which would look like this caller's change.
+    await server.context.jobs.runDue();
     const before = outcome === OK ? undefined : await rows();
     const { status, body } = await client.send(method, pathFor(client, path, call.ids?.[0]), call.body);
     const text = JSON.stringify(body);
