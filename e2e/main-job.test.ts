@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { csvOf, hostWithEvents, manyGuests } from '../server/test/guest-import/support';
@@ -14,6 +13,7 @@ import {
   siteForFile,
   somePhone,
 } from './support';
+import { chooseFiles, downloadFrom } from './support/files';
 import { choose, expectRows, guestRow } from './support/guest-list';
 import { answer } from './support/guest-schedule';
 import { publicSite } from './support/invites';
@@ -131,8 +131,11 @@ test('300 guests are imported, three invited, one replies, and list, dashboard a
   const sharing = await recordSharing(page);
   await page.reload();
   await button(page, 'Import a list').click();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()]);
-  await chooser.setFiles({ name: 'guests.csv', mimeType: 'text/csv', buffer: Buffer.from(csvOf(manyGuests(300))) });
+  await chooseFiles(page, 'Choose a file', {
+    name: 'guests.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csvOf(manyGuests(300))),
+  });
   await button(page, 'Save 300 invites').click();
   await button(page, 'See the guest list').click();
 
@@ -163,8 +166,7 @@ test('300 guests are imported, three invited, one replies, and list, dashboard a
   await expectRows(page, ['Guest number 1']);
 
   await page.goto('/app/export');
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save as CSV').click()]);
-  const { data } = Papa.parse<Record<string, string>>(await readFile(await download.path(), 'utf8'), {
+  const { data } = Papa.parse<Record<string, string>>(await downloadFrom(page, 'Save as CSV'), {
     header: true,
     skipEmptyLines: true,
   });

@@ -56,7 +56,7 @@ function Tabs({ tabs, badges }: { tabs: TabEntry[]; badges?: Partial<Record<TabN
     tabBarLabelPosition: 'below-icon',
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: { fontSize: width < 360 ? 10 : 11, lineHeight: 17, fontWeight: '700', marginHorizontal: -5 },
-    tabBarStyle: { height: 60 + bottom, paddingTop: 3, justifyContent: 'center' },
+    tabBarStyle: { height: 60 + bottom, paddingTop: 3, paddingHorizontal: Math.max(0, (width - 560) / 2) },
   };
   return (
     <Tab.Navigator screenOptions={look} backBehavior="history">

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { Unreachable } from '../api/failure';
 import { Screen } from '../components/layout/Screen';
 import { FailedState, LoadingState } from '../components/ui/States';
+import { reportCrash } from '../services/crashReports';
 
 type Chunk = typeof import('../screens/deferred');
 
@@ -11,7 +12,7 @@ const useChunk = create<{ chunk?: Chunk; failed: boolean }>(() => ({ failed: fal
 /** Downloads the rest of the app. Resolves to nothing if that fails. */
 export async function loadDeferred(): Promise<Chunk | undefined> {
   useChunk.setState({ failed: false });
-  const chunk = await import('../screens/deferred').catch(() => undefined);
+  const chunk = await import('../screens/deferred').catch((error: Error) => void reportCrash(error));
   useChunk.setState({ chunk, failed: !chunk });
   return chunk;
 }

@@ -5,6 +5,7 @@ import type { Guest } from '@wedding/contract/schemas/guests';
 import type { Meals } from '@wedding/contract/schemas/rsvps';
 import type { MealChoice } from '@wedding/contract/schemas/weddings';
 import { eventName, mealName } from '../../i18n/names';
+import { describeAnswer } from '../../i18n/scheduleText';
 import type { GuestFilter } from '../../store/guestFilter';
 import { rsvpFor } from '../../utils/filterGuests';
 
@@ -18,12 +19,7 @@ export const answerLabel = (answer: NonNullable<GuestFilter['answer']>): string 
 export const partyLine = ({ side, partySizeMax }: Guest): string =>
   `${t(`sides.${side}`)} · ${t('guestList.upTo', { count: partySizeMax })}`;
 
-/** "Attending · 3 people". */
-export function answerLine(guest: Guest, eventId: string): string {
-  const rsvp = rsvpFor(guest, eventId);
-  const answer = answerLabel(rsvp?.status ?? 'noReply');
-  return rsvp?.headcount ? `${answer} · ${t('common.people', { count: rsvp.headcount })}` : answer;
-}
+export const answerLine = (guest: Guest, eventId: string): string => describeAnswer(rsvpFor(guest, eventId));
 
 /** "2 Vegetarian, 1 Jain", or nothing. */
 export const mealsLine = (meals: Meals | undefined, choices: readonly MealChoice[], language: Language): string =>

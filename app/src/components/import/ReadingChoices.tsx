@@ -52,7 +52,7 @@ export function ReadingChoices({ preview: { sheets, country, defaultSide }, onCh
   const { t } = useTranslation();
   const [open, setOpen] = useState<'country' | 'side' | null>(null);
   const close = () => setOpen(null);
-  const countryChoices = countries.map((code) => ({ value: code as string, label: t(`import.countries.${code}`) }));
+  const countryChoices = countries.map((code) => ({ value: code, label: t(`import.countries.${code}`) }));
 
   const filled = sheets
     .flatMap(({ used, columns }) => (used ? columns : []))

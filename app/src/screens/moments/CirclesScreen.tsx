@@ -14,6 +14,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { useLanguage } from '../../i18n';
 import { formatMoment } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/types';
+import { codeKeyboard } from '../../services/keyboard';
 import { notify, notifyFailure } from '../../store/feedback';
 
 function RequestableRow({ circle: { id, name, status, mayRequestAt } }: { circle: GuestCircle }) {
@@ -96,6 +97,7 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>) {
           name="code"
           label={t('circles.enterCode')}
           autoCapitalize="characters"
+          keyboardType={codeKeyboard}
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="go"
