@@ -4,7 +4,7 @@ import { randomId } from '../../services/randomId';
 
 /** What the host has chosen so far. Each change makes a new save, with a key of its own. */
 export function useImportDraft() {
-  const [draft, setDraft] = useState(() => ({ options: {}, key: randomId() }));
+  const [draft, setDraft] = useState<{ options: ImportOptions; key: string }>(() => ({ options: {}, key: randomId() }));
   const { sheets = [], mends = [] } = draft.options;
   const choose = (change: ImportOptions) => setDraft({ options: { ...draft.options, ...change }, key: randomId() });
 
