@@ -3,11 +3,6 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, which shortens the start on a slow phone.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
 // The web's QR decoder comes from our own server.
 config.resolver.assetExts.push('wasm');
 

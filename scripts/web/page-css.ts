@@ -9,6 +9,9 @@ body { overflow: hidden; background: ${palette.page} }
 // Tailwind makes images blocks, which shifts the text in html2canvas's captures.
 const capture = 'img { display: inline-block }';
 
+// Tabs that were opened earlier stay in the page. This keeps them from being painted, or reached by the Tab key.
+const backgroundTabs = '[aria-hidden="true"] [role="main"] { content-visibility: hidden }';
+
 const firstPaint = `
 #first-paint {
   position: fixed; inset: 0; z-index: 1; display: grid; place-content: center; gap: 12px; padding: 24px;
@@ -20,4 +23,4 @@ const firstPaint = `
 }
 #first-paint small { margin-top: 32px; font-size: 0.875rem; color: ${palette.muted} }`;
 
-export const pageCss = page + capture + firstPaint;
+export const pageCss = page + capture + backgroundTabs + firstPaint;

@@ -1,4 +1,4 @@
-// Each calls onIdentityForgotten. Metro runs a module only when it is first used, which a sign-out may come before.
+// Each calls onIdentityForgotten. A sign-out may come before the deferred screens that use them have loaded.
 import '../store/uploads';
 import './inviteSharing';
 import './offlineThumbnails';

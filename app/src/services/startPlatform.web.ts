@@ -1,17 +1,8 @@
 // Saving the app for offline use downloads all of it, so that waits until the first screen has had the network.
-const saveForOfflineAfterMs = 1500;
+const saveForOfflineAfterMs = 3000;
 
 /** The page declares the fonts, and TanStack Query follows the browser's focus and network by itself. */
-export function startPlatform(): Promise<void> {
-  // Service workers exist only under HTTPS and on localhost.
-  if ('serviceWorker' in navigator) {
-    setTimeout(
-      () => void navigator.serviceWorker.register('/service-worker.js').catch(() => undefined),
-      saveForOfflineAfterMs,
-    );
-  }
-  return Promise.resolve();
-}
+export const startPlatform = (): Promise<void> => Promise.resolve();
 
 /** Tells screen readers which language to speak. */
 export function showLanguage(language: string): void {
@@ -21,4 +12,10 @@ export function showLanguage(language: string): void {
 /** Removes the couple's names that an invite link's page shows while the app loads. */
 export function uncoverApp(): void {
   document.getElementById('first-paint')?.remove();
+  // Service workers exist only under HTTPS and on localhost.
+  if (!('serviceWorker' in navigator)) return;
+  setTimeout(
+    () => void navigator.serviceWorker.register('/service-worker.js').catch(() => undefined),
+    saveForOfflineAfterMs,
+  );
 }

@@ -34,8 +34,8 @@ export function Screen({ children, left, right, footer, list, wide, onRefresh, s
   const isPushed = !useContext(BottomTabBarHeightContext);
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
-  // A tab's first visit shows its title at once, and draws the rest without holding up the next tap.
-  const content = useDeferredValue(true, isPushed) && children;
+  // A tapped tab shows its title at once, and draws the rest without holding up the next tap.
+  const content = useDeferredValue(true, isPushed || isFirst) && children;
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-column'}`;
 
   const refresh = () => {

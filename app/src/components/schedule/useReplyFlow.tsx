@@ -1,12 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import type { GuestSchedule } from '../../hooks/useGuestSchedule';
 import { FinishedBar } from './FinishedBar';
 import { ReplyDialog } from './ReplyDialog';
 
 /** A screen's "Attending all" dialog, and the footer that greets the last answer given outside it. */
 export function useReplyFlow(schedule: GuestSchedule | undefined) {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const [showing, setShowing] = useState<'dialog' | 'finished' | null>(null);
   const answered = schedule?.events.filter(({ rsvp }) => rsvp).length;
   const isComplete = schedule?.waiting.length === 0;
@@ -15,9 +15,10 @@ export function useReplyFlow(schedule: GuestSchedule | undefined) {
   if (answered !== answeredBefore) {
     setAnsweredBefore(answered);
     const isOneMore = answeredBefore !== undefined && answered !== undefined && answered > answeredBefore;
-    if (isOneMore && isComplete && !showing) setShowing('finished');
+    if (isOneMore && isComplete && !showing && navigation.isFocused()) setShowing('finished');
   }
-  if (showing && !isFocused) setShowing(null);
+  // useIsFocused would redraw the whole screen on every change of tab.
+  useEffect(() => navigation.addListener('blur', () => setShowing(null)), [navigation]);
 
   const open = () => setShowing('dialog');
   const close = () => setShowing(null);
