@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Wedding } from '@wedding/contract/schemas/weddings';
 import { useCramped } from '../../hooks/useCramped';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import { shadows } from '../../theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { Txt } from '../ui/Txt';
@@ -29,8 +30,8 @@ function Tile({ icon, label, onPress }: { icon: IconName; label: string; onPress
 export function HomeTiles({ wedding: { contactName, contactPhone } }: { wedding: Wedding }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const [contacting, setContacting] = useState(false);
+  useOnLeave(() => setContacting(false));
   return (
     <View className="flex-row flex-wrap gap-2.5">
       <Tile
@@ -55,7 +56,7 @@ export function HomeTiles({ wedding: { contactName, contactPhone } }: { wedding:
       />
       <Tile icon="heart-outline" label={t('home.tiles.wishes')} onPress={() => navigation.navigate('Wishes')} />
       {contactPhone && <Tile icon="call-outline" label={t('home.tiles.contact')} onPress={() => setContacting(true)} />}
-      {contactPhone && contacting && isFocused && (
+      {contactPhone && contacting && (
         <ContactDialog name={contactName} phone={contactPhone} onClose={() => setContacting(false)} />
       )}
     </View>

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@wedding/contract/limits';
 import { useSaveNote } from '../../api/rsvps';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import { describeFailure, describeFields } from '../../i18n/describeFailure';
 import { notify } from '../../store/feedback';
 import { TextField } from '../forms/TextField';
@@ -12,9 +12,9 @@ import { RowCard } from './RowCard';
 
 export function HostNote({ note }: { note: string }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const saveNote = useSaveNote();
   const [open, setOpen] = useState(false);
+  useOnLeave(() => setOpen(false));
   // It outlives the dialog, so that a stray tap outside loses nothing.
   const [draft, setDraft] = useState<string>();
   const { error } = saveNote;
@@ -41,7 +41,7 @@ export function HostNote({ note }: { note: string }) {
         description={note || t('hostNote.prompt')}
         onPress={() => setOpen(true)}
       />
-      {open && isFocused && (
+      {open && (
         <Modal
           title={t('hostNote.title')}
           onClose={() => setOpen(false)}

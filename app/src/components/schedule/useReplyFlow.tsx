@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { GuestSchedule } from '../../hooks/useGuestSchedule';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import { FinishedBar } from './FinishedBar';
 import { ReplyDialog } from './ReplyDialog';
 
@@ -17,8 +18,7 @@ export function useReplyFlow(schedule: GuestSchedule | undefined) {
     const isOneMore = answeredBefore !== undefined && answered !== undefined && answered > answeredBefore;
     if (isOneMore && isComplete && !showing && navigation.isFocused()) setShowing('finished');
   }
-  // useIsFocused would redraw the whole screen on every change of tab.
-  useEffect(() => navigation.addListener('blur', () => setShowing(null)), [navigation]);
+  useOnLeave(() => setShowing(null));
 
   const open = () => setShowing('dialog');
   const close = () => setShowing(null);
