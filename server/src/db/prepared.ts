@@ -7,7 +7,7 @@ class Placeholder {
 
 /** A database that runs compiled queries itself, without the half-dozen promises of Kysely's executor. */
 export interface Direct {
-  runDirectly<Row>(sql: string, parameters: readonly unknown[]): { rows: Row[] };
+  runDirectly<Row>(sql: string, parameters: readonly unknown[]): { rows: Row[] } | Promise<{ rows: Row[] }>;
 }
 
 /**
@@ -23,7 +23,7 @@ export function prepared<Values extends object, Row>(build: (db: Db, values: Val
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
-    return (db.runDirectly?.<Row>(query.sql, parameters) ?? (await db.executeQuery<Row>({ ...query, parameters })))
+    return (await (db.runDirectly?.<Row>(query.sql, parameters) ?? db.executeQuery<Row>({ ...query, parameters })))
       .rows;
   };
 }

@@ -10,12 +10,20 @@ import {
 import { LRUCache } from 'lru-cache';
 import type { Database, Db, Tables } from './database';
 import { groupCommit } from './group-commit';
+import { groupReads } from './group-reads';
 import type { Direct } from './prepared';
 
-type Run = (sql: string, parameters: readonly unknown[]) => QueryResult<never>;
+type Run = (sql: string, parameters: readonly unknown[]) => QueryResult<never> | Promise<QueryResult<never>>;
 
-const statementsOf = (file: Sqlite.Database) =>
-  new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (text) => file.prepare(text) });
+type Statements = LRUCache<string, Sqlite.Statement>;
+
+function connectionTo(file: Sqlite.Database) {
+  const statements: Statements = new LRUCache({ max: 500, memoMethod: (text) => file.prepare(text) });
+  return {
+    statements,
+    inTransaction: file.transaction((reads: (statements: Statements) => void) => reads(statements)),
+  };
+}
 
 const execute = (statement: Sqlite.Statement, parameters: readonly unknown[]): QueryResult<never> =>
   statement.reader
@@ -56,24 +64,30 @@ export function openSqlite(path: string): Database {
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');
+  // Four times the default, so that a page which changes often is copied back to the file less often.
+  writer.pragma('wal_autocheckpoint = 4000');
   // Deleted names and phones must not linger in free pages.
   writer.pragma('secure_delete = ON');
   writer.pragma('temp_store = MEMORY');
   const reader = new Sqlite(path, { readonly: true });
-  const [onWriter, onReader] = [statementsOf(writer), statementsOf(reader)];
+  const [onWriter, onReader] = [connectionTo(writer), connectionTo(reader)];
   const { write, drained } = groupCommit(
     writer,
-    queriesThrough((sql, parameters) => execute(onWriter.memo(sql), parameters)),
+    queriesThrough((sql, parameters) => execute(onWriter.statements.memo(sql), parameters)),
   );
 
+  // A read must not see a write that is still open. Between writes it borrows the writer's connection,
+  // because each commit empties the page cache of every other.
+  const read = groupReads<Statements>((reads) => (writer.inTransaction ? onReader : onWriter).inTransaction(reads));
+
   return {
-    // A read must not see a write that is still open. Between writes it borrows the writer's connection,
-    // because each commit empties the page cache of every other.
-    read: queriesThrough((sql, parameters) => {
-      const statement = (writer.inTransaction ? onReader : onWriter).memo(sql);
-      if (!statement.readonly) throw new Error('Writes belong to database.write().');
-      return execute(statement, parameters);
-    }),
+    read: queriesThrough((sql, parameters) =>
+      read((statements) => {
+        const statement = statements.memo(sql);
+        if (!statement.readonly) throw new Error('Writes belong to database.write().');
+        return execute(statement, parameters);
+      }),
+    ),
     write,
     async close() {
       await drained();
