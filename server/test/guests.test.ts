@@ -174,8 +174,8 @@ test('a smaller party size says which answers it would lower, and lowers them on
   });
   const { rsvps } = await host.patch<Guest>(`${path}?confirm=true`, { partySizeMax: 2 });
   expect(rsvps.map(({ headcount, meals }) => [headcount, meals])).toEqual([
-    [2, {}],
-    [2, {}],
+    [2, undefined],
+    [2, undefined],
   ]);
 });
 

@@ -37,6 +37,10 @@ export const rsvp = z.object({
 });
 export type Rsvp = z.infer<typeof rsvp>;
 
-/** As hosts see it: with the phone of the host who recorded it. */
-export const trackedRsvp = rsvp.extend({ recordedBy: z.string().nullable() });
+/** As hosts see it within a guest. A list holds thousands, so what is empty or false is left out. */
+export const trackedRsvp = rsvp
+  .omit({ guestId: true })
+  .partial({ meals: true, recordedByHost: true })
+  /** The phone of the host who recorded it, for as long as they are one. */
+  .extend({ recordedBy: z.string().optional() });
 export type TrackedRsvp = z.infer<typeof trackedRsvp>;

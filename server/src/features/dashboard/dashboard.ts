@@ -1,12 +1,15 @@
-import { sides, type Side } from '@wedding/contract/choices';
+import type { RsvpStatus, Side } from '@wedding/contract/choices';
 import type { Dashboard, EventTally, Tally } from '@wedding/contract/schemas/dashboard';
+import type { Meals } from '@wedding/contract/schemas/rsvps';
 import type { Db } from '../../db/database';
-import type { EventRow } from '../../db/tables/core';
+import { unpack } from '../../db/packed';
+import type { EventRow, WeddingRow } from '../../db/tables/core';
 import { toVenueTime } from '../../lib/venue-time';
+import { plansOf } from '../guests/plans';
 import { inviteStatusOf } from '../guests/present';
 import { readMeals } from '../rsvps/present';
 import type { WeddingSnapshot } from '../weddings/snapshot';
-import { answerTotals, checkInTotals, exceptionTotals, guestSummaries, waitingCounts } from './queries';
+import { guestSummaries, waitingCounts } from './queries';
 
 const emptyTally = (): Tally => ({
   attending: 0,
@@ -18,59 +21,76 @@ const emptyTally = (): Tally => ({
   checkedIn: 0,
 });
 
-export async function dashboardOf(db: Db, { wedding, events }: WeddingSnapshot, now: number): Promise<Dashboard> {
-  const [guests, exceptions, answers, checkIns, waiting] = await Promise.all([
-    guestSummaries(db, wedding.id),
-    exceptionTotals(db, wedding.id),
-    answerTotals(db, wedding.id),
-    checkInTotals(db, wedding.id),
-    waitingCounts(db, wedding.id),
-  ]);
+type AnswerCells = [eventId: string, status: RsvpStatus, headcount: number, meals: string];
 
-  const invites = { not_sent: 0, sent: 0, opened: 0, replied: 0 };
-  const guestsBySide = { bride: 0, groom: 0, both: 0 };
-  let peopleInvited = 0;
-  for (const guest of guests) {
-    invites[inviteStatusOf(guest, guest.answered !== null)] += 1;
-    guestsBySide[guest.side] += 1;
-    peopleInvited += guest.partySizeMax;
-  }
+function countAnswer(tally: Tally, status: RsvpStatus, headcount: number): void {
+  if (status === 'attending') {
+    tally.attending += headcount;
+    tally.attendingInvites += 1;
+  } else if (status === 'maybe') {
+    tally.maybe += headcount;
+    tally.maybeInvites += 1;
+  } else tally.declined += 1;
+}
 
-  function tallyOf(event: EventRow): EventTally {
-    const bySide = { bride: emptyTally(), groom: emptyTally(), both: emptyTally() };
-    const tally: EventTally = { eventId: event.id, ...emptyTally(), bySide, meals: {} };
-    const add = (side: Side, figure: keyof Tally, amount: number) => {
-      tally[figure] += amount;
-      bySide[side][figure] += amount;
-    };
-    const ofEvent = ({ eventId }: { eventId: string }) => eventId === event.id;
-
-    // Everyone invited starts under "no reply", and each answer moves its invite out.
-    const byDefault = Number(event.audience === 'everyone');
-    for (const side of sides) add(side, 'noReply', byDefault * guestsBySide[side]);
-    for (const group of exceptions.filter(ofEvent))
-      add(group.side, 'noReply', (group.invited - byDefault) * group.invites);
-
-    const meals = new Map<string, number>();
-    for (const group of answers.filter(({ sortOrder }) => sortOrder === event.sortOrder)) {
-      const { side, status } = group;
-      add(side, 'noReply', -group.invites);
-      add(side, status, status === 'declined' ? group.invites : group.people);
-      if (status !== 'declined') add(side, `${status}Invites`, group.invites);
-      if (status !== 'attending' || !event.mealsOn) continue;
-      for (const [id, people] of Object.entries(readMeals(group.meals, wedding))) {
-        meals.set(id, (meals.get(id) ?? 0) + people * group.invites);
-      }
+/** From the number of invites with each stored split. */
+function mealTotals(splits: Map<string, number>, wedding: WeddingRow): Meals {
+  const meals = new Map<string, number>();
+  for (const [split, invites] of splits) {
+    for (const [id, people] of Object.entries(readMeals(split, wedding))) {
+      meals.set(id, (meals.get(id) ?? 0) + people * invites);
     }
-    for (const group of checkIns.filter(ofEvent)) add(group.side, 'checkedIn', group.invites);
-    return { ...tally, meals: Object.fromEntries(meals) };
+  }
+  return Object.fromEntries(meals);
+}
+
+/** An event, with its totals so far. */
+function counterFor({ id, audience, mealsOn }: EventRow, wedding: WeddingRow) {
+  const bySide = { bride: emptyTally(), groom: emptyTally(), both: emptyTally() };
+  const all = emptyTally();
+  const splits = new Map<string, number>();
+  return {
+    id,
+    audience,
+    addAnswer(side: Side, [, status, headcount, split]: AnswerCells): void {
+      countAnswer(all, status, headcount);
+      countAnswer(bySide[side], status, headcount);
+      if (mealsOn && status === 'attending') splits.set(split, (splits.get(split) ?? 0) + 1);
+    },
+    addInvite(side: Side, figure: 'noReply' | 'checkedIn'): void {
+      all[figure] += 1;
+      bySide[side][figure] += 1;
+    },
+    totals: (): EventTally => ({ eventId: id, ...all, bySide, meals: mealTotals(splits, wedding) }),
+  };
+}
+
+/** Counted here, since the database would first sort every answer in order to group them. */
+export async function dashboardOf(db: Db, { wedding, events }: WeddingSnapshot, now: number): Promise<Dashboard> {
+  const [guests, waiting] = await Promise.all([guestSummaries(db, wedding.id), waitingCounts(db, wedding.id)]);
+  const counters = events.map((event) => counterFor(event, wedding));
+  const invites = { not_sent: 0, sent: 0, opened: 0, replied: 0 };
+  let peopleInvited = 0;
+
+  for (const guest of guests) {
+    const [side, partySizeMax, codeRenewed, lastSeenAt, invitedAt] = unpack(guest.details);
+    const plans = plansOf(counters, guest);
+    for (const { event, answer } of plans) {
+      if (answer) event.addAnswer(side, answer);
+      else event.addInvite(side, 'noReply');
+    }
+    for (const [eventId] of unpack(guest.checkIns))
+      counters.find(({ id }) => id === eventId)?.addInvite(side, 'checkedIn');
+    const hasAnswered = plans.some(({ answer }) => answer);
+    invites[inviteStatusOf({ codeRenewed, lastSeenAt, invitedAt }, hasAnswered)] += 1;
+    peopleInvited += partySizeMax;
   }
 
   return {
     guestCount: guests.length,
     peopleInvited,
     invites,
-    events: events.map(tallyOf),
+    events: counters.map(({ totals }) => totals()),
     ...waiting,
     serverTime: toVenueTime(now, wedding.timeZone),
   };

@@ -1,45 +1,13 @@
 import type { Db } from '../../db/database';
-import { guestIsInvited } from '../events/invitations';
+import { packGuest } from '../../db/packed';
+import { packedCheckIns, packedPlans } from '../guests/plans';
 import { activeGuests } from '../guests/queries';
 
 export const guestSummaries = (db: Db, weddingId: string) =>
   activeGuests(db, weddingId)
-    .select(['side', 'partySizeMax', 'codeRenewed', 'lastSeenAt', 'invitedAt'])
-    .select((query) =>
-      query
-        .selectFrom('rsvps')
-        .innerJoin('events', 'events.id', 'rsvps.eventId')
-        .select(query.lit(1).as('one'))
-        .whereRef('rsvps.guestId', '=', 'guests.id')
-        .where(guestIsInvited)
-        .limit(1)
-        .as('answered'),
-    )
-    .execute();
-
-export const exceptionTotals = (db: Db, weddingId: string) =>
-  activeGuests(db, weddingId)
-    .innerJoin('invitationExceptions', 'invitationExceptions.guestId', 'guests.id')
-    .select(({ fn }) => ['eventId', 'side', 'invited', fn.countAll<number>().as('invites')])
-    .groupBy(['eventId', 'side', 'invited'])
-    .execute();
-
-/** Grouped by `sortOrder`, which is unique in a wedding and sorts faster than an id. */
-export const answerTotals = (db: Db, weddingId: string) =>
-  activeGuests(db, weddingId)
-    .innerJoin('rsvps', 'rsvps.guestId', 'guests.id')
-    .innerJoin('events', 'events.id', 'rsvps.eventId')
-    .select(['events.sortOrder', 'side', 'status', 'meals'])
-    .select(({ fn }) => [fn.countAll<number>().as('invites'), fn.sum<number>('headcount').as('people')])
-    .where(guestIsInvited)
-    .groupBy(['events.sortOrder', 'side', 'status', 'meals'])
-    .execute();
-
-export const checkInTotals = (db: Db, weddingId: string) =>
-  activeGuests(db, weddingId)
-    .innerJoin('checkIns', 'checkIns.guestId', 'guests.id')
-    .select(({ fn }) => ['eventId', 'side', fn.countAll<number>().as('invites')])
-    .groupBy(['eventId', 'side'])
+    .select(packGuest(db, ['side', 'partySizeMax', 'codeRenewed', 'lastSeenAt', 'invitedAt']).as('details'))
+    .select(packedPlans(db, ['eventId', 'status', 'headcount', 'meals']))
+    .select(packedCheckIns(db))
     .execute();
 
 /** What waits for a host's decision. */

@@ -1,8 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { expressionBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { flag, type Flag } from '../../db/columns';
-import type { Db, Tables, Tx } from '../../db/database';
-import { packRows } from '../../db/packed';
+import type { Db, Tx } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { EventRow } from '../../db/tables/core';
 import { chunksOf } from '../../lib/lists';
@@ -11,38 +10,27 @@ import { found } from '../../lib/refusal';
 // A guest is invited as the event's audience says, unless they have an exception.
 // The rule stands here once for rows in memory and once for queries.
 
-type EventAudience = Pick<EventRow, 'id' | 'audience'>;
+export type EventAudience = Pick<EventRow, 'id' | 'audience'>;
 
 export const eventsOpenTo = <Event extends EventAudience>(
   events: readonly Event[],
-  exceptions: readonly { eventId: string; invited: Flag }[] = [],
-): Event[] =>
-  events.filter(
-    ({ id, audience }) => exceptions.find(({ eventId }) => eventId === id)?.invited ?? audience === 'everyone',
-  );
+  exceptions?: ReadonlyMap<string, Flag>,
+): Event[] => events.filter(({ id, audience }) => exceptions?.get(id) ?? audience === 'everyone');
 
 /** For a query that has `guests` and `events` in scope. */
 export const guestIsInvited = sql<boolean>`coalesce(
   (select "invited" = 1 from "invitationExceptions" where "guestId" = "guests"."id" and "eventId" = "events"."id"),
   "events"."audience" = 'everyone')`;
 
-/** For a query that has `guests` in scope. */
-export const packedExceptions = (db: Db) =>
-  packRows(
-    db,
-    expressionBuilder<Tables, 'guests'>()
-      .selectFrom('invitationExceptions')
-      .select(['eventId', 'invited'])
-      .whereRef('guestId', '=', 'guests.id'),
-  ).as('exceptions');
-
 const exceptionsOf = prepared((db, { guestId }: { guestId: string }) =>
   db.selectFrom('invitationExceptions').select(['eventId', 'invited']).where('guestId', '=', guestId),
 );
 
 /** Those of `events` that the guest is invited to. */
-export const eventsOfGuest = async (db: Db, events: readonly EventRow[], guestId: string): Promise<EventRow[]> =>
-  eventsOpenTo(events, await exceptionsOf(db, { guestId }));
+export async function eventsOfGuest(db: Db, events: readonly EventRow[], guestId: string): Promise<EventRow[]> {
+  const exceptions = await exceptionsOf(db, { guestId });
+  return eventsOpenTo(events, new Map(exceptions.map(({ eventId, invited }) => [eventId, invited])));
+}
 
 interface Viewer {
   events: readonly EventRow[];

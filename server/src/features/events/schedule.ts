@@ -1,16 +1,15 @@
 import type { List } from '@wedding/contract/schemas/common';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { Db } from '../../db/database';
-import { packRows, unpack } from '../../db/packed';
 import { prepared } from '../../db/prepared';
 import type { EventRow } from '../../db/tables/core';
 import type { GuestCaller } from '../../http/gate';
 import { JsonText } from '../../http/route';
 import { keptJson } from '../../lib/kept-json';
 import { found } from '../../lib/refusal';
+import { answerFrom, packedPlans, plansOf } from '../guests/plans';
 import { toRsvp } from '../rsvps/present';
-import { answersOfEachGuest } from '../rsvps/queries';
-import { eventsOpenTo, packedExceptions } from './invitations';
+import { answerColumns } from '../rsvps/queries';
 import { toEvent } from './present';
 
 /** An event's JSON up to its `rsvp`, which is the same for every guest. It lasts as long as its snapshot. */
@@ -23,10 +22,7 @@ function openingOf(event: EventRow, timeZone: string): string {
 }
 
 const findPlans = prepared((db, { guestId }: { guestId: string }) =>
-  db
-    .selectFrom('guests')
-    .select([packedExceptions(db), packRows(db, answersOfEachGuest).as('answers')])
-    .where('guests.id', '=', guestId),
+  db.selectFrom('guests').select(packedPlans(db, answerColumns)).where('guests.id', '=', guestId),
 );
 
 /** The guest's events with their answers: the most frequent read of all. */
@@ -36,10 +32,9 @@ export async function scheduleOf(
 ): Promise<JsonText<List<WeddingEvent>>> {
   const plans = found((await findPlans(db, { guestId: guest.id }))[0]);
   const json = keptJson(`schedule ${guest.id}`, [wedding.revision, plans.exceptions, plans.answers], () => {
-    const answers = unpack(plans.answers);
-    const items = eventsOpenTo(events, unpack(plans.exceptions)).map((event) => {
-      const answer = answers.find(({ eventId }) => eventId === event.id);
-      return `${openingOf(event, wedding.timeZone)}${JSON.stringify(answer ? toRsvp(guest.id, answer, wedding) : null)}}`;
+    const items = plansOf(events, plans).map(({ event, answer }) => {
+      const rsvp = answer ? toRsvp(guest.id, answerFrom(answer), wedding) : null;
+      return `${openingOf(event, wedding.timeZone)}${JSON.stringify(rsvp)}}`;
     });
     return `{"items":[${items.join()}]}`;
   });

@@ -53,7 +53,7 @@ function eventColumns({ id, mealsOn }: EventRow, title: string, mealChoices: Mea
     [`${title}: headcount`, (guest) => rsvpOf(guest)?.headcount],
     ...(mealsOn ? mealChoices : []).map((meal): ExportColumn => [
       `${title}: ${meal.name}`,
-      (guest) => rsvpOf(guest)?.meals[meal.id],
+      (guest) => rsvpOf(guest)?.meals?.[meal.id],
     ]),
     [`${title}: checked in`, (guest) => checkInOf(guest)?.slice(0, 16).replace('T', ' ')],
   ];

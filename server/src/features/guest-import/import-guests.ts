@@ -13,7 +13,7 @@ import { readEvents, type WeddingSnapshot } from '../weddings/snapshot';
 import type { Invite } from './invites';
 import { visitPaced } from './pace';
 import { planImport } from './plan';
-import { lockGuests, readStoredGuests } from './queries';
+import { lockGuests, readStoredGuests, readStoredPlans } from './queries';
 import { readGuestList } from './read-list';
 import type { Upload } from './upload';
 
@@ -31,8 +31,9 @@ export async function readList({ wedding, events }: WeddingSnapshot, { bytes, op
 
 async function planAgainstStored(db: Db, { weddingId, invites, defaultSide }: ReadList): Promise<ImportRow[]> {
   const events = await readEvents(db, weddingId);
-  const stored = await readStoredGuests(db, weddingId, events);
-  const rows = await planImport(invites, { events, stored, defaultSide });
+  const stored = await readStoredGuests(db, weddingId);
+  const readPlans = (guestIds: string[]) => readStoredPlans(db, events, guestIds);
+  const rows = await planImport(invites, { events, stored, readPlans, defaultSide });
   if (stored.length + rows.filter(({ action }) => action === 'add').length > limits.guestsPerWedding) {
     throw new Refusal('too_many_guests', { limit: limits.guestsPerWedding });
   }

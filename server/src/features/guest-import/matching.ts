@@ -1,12 +1,15 @@
 import type { Side } from '@wedding/contract/choices';
-import type { InviteFields } from '@wedding/contract/schemas/import';
+import type { GuestRow } from '../../db/tables/core';
 import { groupBy } from '../../lib/lists';
 import type { Invite } from './invites';
 import { nameKey, remembering } from './text';
 
-export interface StoredGuest extends InviteFields {
-  id: string;
-  revoked: boolean;
+export type StoredGuest = Pick<GuestRow, 'id' | 'name' | 'phone' | 'side' | 'partySizeMax' | 'codeStatus'>;
+
+/** Read only for the guests whom a file describes. */
+export interface StoredPlans {
+  /** In the order of the wedding's events. */
+  eventIds: string[];
   /** The headcount of each answer, by event. */
   answers: Map<string, number>;
 }
@@ -38,7 +41,11 @@ export function matchGuests(invites: Invite[], stored: StoredGuest[], defaultSid
   });
   const matches = new Map<Invite, StoredGuest>();
   const openRows = new Set(invites.filter(({ skipped }) => !skipped));
-  const openGuests = new Set(stored.toReversed());
+  // Every likeness needs the same id or the same name.
+  const mentioned = new Set(invites.flatMap(({ guestId, name }) => [guestId, keyOf(name)]));
+  const openGuests = new Set(
+    stored.filter(({ id, name }) => mentioned.has(id) || mentioned.has(keyOf(name))).reverse(),
+  );
   const pair = (invite: Invite, guest: StoredGuest | undefined) => {
     if (!guest) return;
     matches.set(invite, guest);

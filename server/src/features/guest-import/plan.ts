@@ -2,7 +2,7 @@ import type { Side } from '@wedding/contract/choices';
 import type { ImportRow, InviteFields, RowProblem } from '@wedding/contract/schemas/import';
 import type { ListEvent } from './event-titles';
 import type { Invite } from './invites';
-import { matchGuests, type StoredGuest } from './matching';
+import { matchGuests, type StoredGuest, type StoredPlans } from './matching';
 import { visitPaced } from './pace';
 import { rowProblem } from './problems';
 import { nameKey } from './text';
@@ -10,6 +10,7 @@ import { nameKey } from './text';
 interface Wedding {
   events: ListEvent[];
   stored: StoredGuest[];
+  readPlans: (guestIds: string[]) => Promise<Map<string, StoredPlans>>;
   defaultSide: Side;
 }
 
@@ -33,8 +34,11 @@ function planNew(invite: Invite, { events, defaultSide }: Wedding): ImportRow {
 }
 
 /** Changes what the row speaks of, short of undoing an answer. */
-function planChange(invite: Invite, guest: StoredGuest, events: ListEvent[]): ImportRow {
-  const problems: RowProblem[] = [...invite.problems, ...(guest.revoked ? [rowProblem('guest_revoked')] : [])];
+function planChange(invite: Invite, guest: StoredGuest & StoredPlans, events: ListEvent[]): ImportRow {
+  const problems: RowProblem[] = [
+    ...invite.problems,
+    ...(guest.codeStatus === 'revoked' ? [rowProblem('guest_revoked')] : []),
+  ];
 
   const eventIds = events
     .filter(({ id, name }) => {
@@ -72,7 +76,7 @@ function planChange(invite: Invite, guest: StoredGuest, events: ListEvent[]): Im
 function sharingWatcher(stored: StoredGuest[]) {
   const names = new Set<string>();
   const phoneHolders = new Map<string | null, string>();
-  const note = ({ name, phone }: InviteFields) => {
+  const note = ({ name, phone }: Pick<InviteFields, 'name' | 'phone'>) => {
     names.add(nameKey(name));
     if (phone && !phoneHolders.has(phone)) phoneHolders.set(phone, name);
   };
@@ -86,9 +90,10 @@ function sharingWatcher(stored: StoredGuest[]) {
   };
 }
 
-/** What saving would do with each invite. `stored` is oldest first, with `eventIds` in the order of `events`. */
+/** What saving would do with each invite. `stored` is oldest first. */
 export async function planImport(invites: Invite[], wedding: Wedding): Promise<ImportRow[]> {
   const matches = matchGuests(invites, wedding.stored, wedding.defaultSide);
+  const plans = await wedding.readPlans([...matches.values()].map(({ id }) => id));
   const flagSharing = sharingWatcher(wedding.stored);
   // Exported rows with different ids are different guests, even with one name and phone.
   const identity = ({ name, phone, guestId }: Invite) => phone && `${nameKey(name)}\n${phone}\n${guestId}`;
@@ -97,7 +102,8 @@ export async function planImport(invites: Invite[], wedding: Wedding): Promise<I
   const rows: ImportRow[] = [];
   await visitPaced(invites, (invite) => {
     const guest = matches.get(invite);
-    const row = guest ? planChange(invite, guest, wedding.events) : planNew(invite, wedding);
+    const theirPlans = guest && plans.get(guest.id);
+    const row = theirPlans ? planChange(invite, { ...guest, ...theirPlans }, wedding.events) : planNew(invite, wedding);
     const key = row.action === 'add' ? identity(invite) : undefined;
     const firstLine = key && firstLines.get(key);
     if (firstLine) {

@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { limits } from '@wedding/contract/limits';
 import type { Db, Tx } from '../../db/database';
-import { chunksOf, groupBy } from '../../lib/lists';
-import { eventsOpenTo } from '../events/invitations';
+import { chunksOf } from '../../lib/lists';
+import { unpack } from '../../db/packed';
+import { packedPlans, plansOf } from '../guests/plans';
 import { listedGuests } from '../guests/queries';
 import type { ListEvent } from './event-titles';
-import type { StoredGuest } from './matching';
+import type { StoredGuest, StoredPlans } from './matching';
 
 /** Keeps an answer from arriving between the check of a party size and its change. */
 export async function lockGuests(tx: Tx, weddingId: string): Promise<void> {
@@ -13,36 +13,27 @@ export async function lockGuests(tx: Tx, weddingId: string): Promise<void> {
 }
 
 /** Oldest first. */
-export async function readStoredGuests(
-  db: Db,
-  weddingId: string,
-  events: readonly ListEvent[],
-): Promise<StoredGuest[]> {
-  const guests = await listedGuests(db, weddingId)
+export const readStoredGuests = (db: Db, weddingId: string): Promise<StoredGuest[]> =>
+  listedGuests(db, weddingId)
     .select(['id', 'name', 'phone', 'side', 'partySizeMax', 'codeStatus'])
     .orderBy('position')
     .execute();
 
-  const stored: StoredGuest[] = [];
-  for (const chunk of chunksOf(guests, limits.pageSize)) {
-    const ids = chunk.map(({ id }) => id);
-    const exceptions = groupBy(
-      await db.selectFrom('invitationExceptions').selectAll().where('guestId', 'in', ids).execute(),
-      ({ guestId }) => guestId,
-    );
-    const answers = groupBy(
-      await db.selectFrom('rsvps').select(['guestId', 'eventId', 'headcount']).where('guestId', 'in', ids).execute(),
-      ({ guestId }) => guestId,
-    );
-    for (const { codeStatus, ...guest } of chunk) {
-      stored.push({
-        ...guest,
-        revoked: codeStatus === 'revoked',
-        eventIds: eventsOpenTo(events, exceptions.get(guest.id)).map(({ id }) => id),
-        answers: new Map(answers.get(guest.id)?.map(({ eventId, headcount }) => [eventId, headcount])),
-      });
+/** By guest id. */
+export async function readStoredPlans(db: Db, events: readonly ListEvent[], guestIds: string[]) {
+  const plans = new Map<string, StoredPlans>();
+  for (const ids of chunksOf(guestIds)) {
+    const rows = await db
+      .selectFrom('guests')
+      .select('id')
+      .select(packedPlans(db, ['eventId', 'headcount']))
+      .where('id', 'in', ids)
+      .execute();
+    for (const row of rows) {
+      const eventIds = plansOf(events, row).map(({ event }) => event.id);
+      plans.set(row.id, { eventIds, answers: new Map(unpack(row.answers)) });
     }
     await nextTurn();
   }
-  return stored;
+  return plans;
 }

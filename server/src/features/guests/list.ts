@@ -8,7 +8,7 @@ import { keptJson } from '../../lib/kept-json';
 import { found, invalidField } from '../../lib/refusal';
 import type { WeddingSnapshot } from '../weddings/snapshot';
 import { toGuest } from './present';
-import { guestRecords, type GuestRecord } from './records';
+import { guestRecords, hostPhonesOf, type GuestRecord } from './records';
 
 interface Selection {
   cursor?: string;
@@ -34,7 +34,8 @@ export async function guestPage(
   selection: Selection,
 ): Promise<List<Guest>> {
   const page = await recordPage(context.db.read, snapshot.wedding.id, selection);
-  return { ...page, items: page.items.map((record) => toGuest(context, snapshot, record)) };
+  const hostPhones = await hostPhonesOf(context.db.read, snapshot.wedding.id);
+  return { ...page, items: page.items.map((record) => toGuest(context, snapshot, hostPhones, record)) };
 }
 
 const comma = Buffer.from(',');
@@ -46,10 +47,15 @@ export async function guestPageJson(
   selection: Selection,
 ): Promise<JsonText<List<Guest>>> {
   const { items, nextCursor } = await recordPage(context.db.read, snapshot.wedding.id, selection);
+  const hostPhones = await hostPhonesOf(context.db.read, snapshot.wedding.id);
+  const setting = JSON.stringify([context.publicUrl, snapshot.wedding.revision, hostPhones]);
   const parts = items.flatMap((record) => {
     const { id, details, exceptions, answers, checkIns } = record;
-    const sources = [context.publicUrl, snapshot.wedding.revision, details, exceptions, answers, checkIns];
-    return [comma, keptJson(`guest ${id}`, sources, () => JSON.stringify(toGuest(context, snapshot, record)))];
+    const sources = [setting, details, exceptions, answers, checkIns];
+    return [
+      comma,
+      keptJson(`guest ${id}`, sources, () => JSON.stringify(toGuest(context, snapshot, hostPhones, record))),
+    ];
   });
   const ending = nextCursor ? `],"nextCursor":"${nextCursor}"}` : ']}';
   return new JsonText(Buffer.concat([Buffer.from('{"items":['), ...parts.slice(1), Buffer.from(ending)]));

@@ -6,11 +6,11 @@ import { unpack } from '../../db/packed';
 import type { GuestRow, WeddingRow } from '../../db/tables/core';
 import { spacePhone } from '../../lib/phone';
 import { toVenueTime, toVenueTimeOrNull } from '../../lib/venue-time';
-import { eventsOpenTo } from '../events/invitations';
-import { toRsvp } from '../rsvps/present';
+import { toTrackedRsvp } from '../rsvps/present';
 import { toWedding } from '../weddings/present';
 import type { WeddingSnapshot } from '../weddings/snapshot';
-import type { GuestRecord } from './records';
+import { answerFrom, plansOf } from './plans';
+import type { GuestRecord, HostPhones } from './records';
 
 function toOwnInvite({ id, weddingId, name, side, partySizeMax, qrToken, language, note }: OwnInvite): OwnInvite {
   return { id, weddingId, name, side, partySizeMax, qrToken, language, note };
@@ -32,28 +32,42 @@ export function inviteStatusOf(
 }
 
 /** A guest as hosts see them. */
-export function toGuest({ publicUrl }: Context, { wedding, events }: WeddingSnapshot, record: GuestRecord): Guest {
+export function toGuest(
+  { publicUrl }: Context,
+  { wedding, events }: WeddingSnapshot,
+  hostPhones: HostPhones,
+  record: GuestRecord,
+): Guest {
   const { timeZone, slug } = wedding;
-  const row = unpack(record.details);
-  const eventIds = eventsOpenTo(events, unpack(record.exceptions)).map(({ id }) => id);
-  const rsvps = unpack(record.answers)
-    .filter(({ eventId }) => eventIds.includes(eventId))
-    .map((answer) => Object.assign(toRsvp(row.id, answer, wedding), { recordedBy: answer.phone }));
-  return Object.assign(toOwnInvite(row), {
-    phone: row.phone,
-    phoneDisplay: row.phone && spacePhone(row.phone),
-    inviteCode: row.inviteCode,
-    inviteUrl: `${publicUrl}/i/${slug}#${row.inviteCode}`,
-    codeStatus: row.codeStatus,
-    inviteStatus: inviteStatusOf(row, rsvps.length > 0),
+  const [name, phone, side, partySizeMax, language, note, inviteCode, codeStatus, codeRenewed, qrToken, ...times] =
+    unpack(record.details);
+  const [invitedAt, remindedAt, lastSeenAt] = times;
+  const eventIds: string[] = [];
+  const rsvps: Guest['rsvps'] = [];
+  for (const { event, answer } of plansOf(events, record)) {
+    eventIds.push(event.id);
+    if (answer) rsvps.push(toTrackedRsvp(answerFrom(answer), wedding, hostPhones));
+  }
+  return {
+    id: record.id,
+    weddingId: wedding.id,
+    name,
+    side,
+    partySizeMax,
+    qrToken,
+    language,
+    note,
+    phone,
+    phoneDisplay: phone && spacePhone(phone),
+    inviteCode,
+    inviteUrl: `${publicUrl}/i/${slug}#${inviteCode}`,
+    codeStatus,
+    inviteStatus: inviteStatusOf({ codeRenewed, lastSeenAt, invitedAt }, rsvps.length > 0),
     eventIds,
-    invitedAt: toVenueTimeOrNull(row.invitedAt, timeZone),
-    remindedAt: toVenueTimeOrNull(row.remindedAt, timeZone),
-    lastSeenAt: toVenueTimeOrNull(row.lastSeenAt, timeZone),
+    invitedAt: toVenueTimeOrNull(invitedAt, timeZone),
+    remindedAt: toVenueTimeOrNull(remindedAt, timeZone),
+    lastSeenAt: toVenueTimeOrNull(lastSeenAt, timeZone),
     rsvps,
-    checkIns: unpack(record.checkIns).map(({ eventId, checkedInAt }) => ({
-      eventId,
-      checkedInAt: toVenueTime(checkedInAt, timeZone),
-    })),
-  });
+    checkIns: unpack(record.checkIns).map(([eventId, at]) => ({ eventId, checkedInAt: toVenueTime(at, timeZone) })),
+  };
 }

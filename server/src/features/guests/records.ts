@@ -1,14 +1,11 @@
 import type { InferResult } from 'kysely';
 import type { Db } from '../../db/database';
-import { packColumns, packRows } from '../../db/packed';
-import type { GuestRow } from '../../db/tables/core';
-import { packedExceptions } from '../events/invitations';
-import { answersOfEachGuest } from '../rsvps/queries';
+import { packGuest } from '../../db/packed';
+import { answerColumns } from '../rsvps/queries';
+import { packedCheckIns, packedPlans } from './plans';
 import { listedGuests } from './queries';
 
 const shownColumns = [
-  'id',
-  'weddingId',
   'name',
   'phone',
   'side',
@@ -24,18 +21,24 @@ const shownColumns = [
   'lastSeenAt',
 ] as const;
 
-/** All that hosts see of each guest, in one row a guest. An answer's `phone` is that of the host who recorded it. */
+/** All that hosts see of each guest, in one row a guest. */
 export const guestRecords = (db: Db, weddingId: string) =>
-  listedGuests(db, weddingId).select((query) => [
-    'id',
-    'position',
-    packColumns<Pick<GuestRow, (typeof shownColumns)[number]>>(db, shownColumns).as('details'),
-    packedExceptions(db),
-    packRows(db, answersOfEachGuest.leftJoin('users', 'users.id', 'recordedBy').select('users.phone')).as('answers'),
-    packRows(
-      db,
-      query.selectFrom('checkIns').select(['eventId', 'checkedInAt']).whereRef('guestId', '=', 'guests.id'),
-    ).as('checkIns'),
-  ]);
+  listedGuests(db, weddingId)
+    .select(['id', 'position', packGuest(db, shownColumns).as('details')])
+    .select(packedPlans(db, answerColumns))
+    .select(packedCheckIns(db));
 
 export type GuestRecord = InferResult<ReturnType<typeof guestRecords>>[number];
+
+/** By user id. */
+export type HostPhones = Record<string, string>;
+
+export async function hostPhonesOf(db: Db, weddingId: string): Promise<HostPhones> {
+  const hosts = await db
+    .selectFrom('hostMembers')
+    .innerJoin('users', 'users.id', 'hostMembers.userId')
+    .select(['users.id', 'phone'])
+    .where('weddingId', '=', weddingId)
+    .execute();
+  return Object.fromEntries(hosts.map(({ id, phone }) => [id, phone]));
+}

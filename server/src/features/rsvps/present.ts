@@ -1,18 +1,19 @@
-import type { Meals, Rsvp } from '@wedding/contract/schemas/rsvps';
+import type { Meals, Rsvp, TrackedRsvp } from '@wedding/contract/schemas/rsvps';
 import type { WeddingRow } from '../../db/tables/core';
 import { toVenueTime } from '../../lib/venue-time';
+import type { HostPhones } from '../guests/records';
 import { mealChoicesOf } from '../weddings/present';
 import type { Answer } from './queries';
 
 export const NO_MEALS = '{}';
 
 /** Leaves out choices that nobody takes or that the hosts have removed. */
-export const mealsOnOffer = (meals: Meals, wedding: WeddingRow): Meals =>
-  Object.fromEntries(
-    Object.entries(meals).filter(
-      ([id, people]) => people > 0 && mealChoicesOf(wedding).some((choice) => choice.id === id),
-    ),
+export function mealsOnOffer(meals: Meals, wedding: WeddingRow): Meals {
+  const choices = mealChoicesOf(wedding);
+  return Object.fromEntries(
+    Object.entries(meals).filter(([id, people]) => people > 0 && choices.some((choice) => choice.id === id)),
   );
+}
 
 export const readMeals = (stored: string, wedding: WeddingRow): Meals =>
   stored === NO_MEALS ? {} : mealsOnOffer(JSON.parse(stored) as Meals, wedding);
@@ -26,3 +27,11 @@ export const toRsvp = (guestId: string, answer: Answer, wedding: WeddingRow): Rs
   updatedAt: toVenueTime(answer.updatedAt, wedding.timeZone),
   recordedByHost: answer.recordedBy !== null,
 });
+
+export function toTrackedRsvp(answer: Answer, wedding: WeddingRow, hostPhones: HostPhones): TrackedRsvp {
+  const { eventId, status, headcount, meals, updatedAt, recordedBy } = answer;
+  const rsvp: TrackedRsvp = { eventId, status, headcount, updatedAt: toVenueTime(updatedAt, wedding.timeZone) };
+  if (meals !== NO_MEALS) rsvp.meals = readMeals(meals, wedding);
+  if (recordedBy !== null) Object.assign(rsvp, { recordedByHost: true, recordedBy: hostPhones[recordedBy] });
+  return rsvp;
+}

@@ -1,23 +1,16 @@
-import { expressionBuilder } from 'kysely';
-import type { Tables, Tx } from '../../db/database';
+import type { Tx } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { RsvpRow } from '../../db/tables/core';
 import { guestIsInvited } from '../events/invitations';
 import { listedGuests } from '../guests/queries';
 
-const answerColumns = ['eventId', 'status', 'headcount', 'meals', 'updatedAt', 'recordedBy'] as const;
+export const answerColumns = ['eventId', 'status', 'headcount', 'meals', 'updatedAt', 'recordedBy'] as const;
 export type Answer = Pick<RsvpRow, (typeof answerColumns)[number]>;
 
 /** Includes answers to events that the guest has since been left out of. */
 export const answersOf = prepared((db, { guestId }: { guestId: string }) =>
   db.selectFrom('rsvps').select(answerColumns).where('guestId', '=', guestId),
 );
-
-/** The same, as a subquery where `guests` is in scope. */
-export const answersOfEachGuest = expressionBuilder<Tables, 'guests'>()
-  .selectFrom('rsvps')
-  .select(answerColumns)
-  .whereRef('rsvps.guestId', '=', 'guests.id');
 
 /** All that an answer is checked against, in one row. There is none unless the guest is invited. */
 export const findInvitation = prepared((db, ids: { weddingId: string; guestId: string; eventId: string }) =>

@@ -1,6 +1,7 @@
 import type { Language } from '@wedding/contract/choices';
 import { coupleNames } from '@wedding/contract/rules/names';
 import type { MealChoice, Wedding } from '@wedding/contract/schemas/weddings';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import type { WeddingRow } from '../../db/tables/core';
 import { timeZoneLabel, toVenueTime } from '../../lib/venue-time';
@@ -9,7 +10,13 @@ import { isLoopback } from '../../settings';
 export const titleOf = (wedding: WeddingRow, language: Language): string =>
   wedding.ownTitle || coupleNames(wedding, language);
 
-export const mealChoicesOf = (wedding: WeddingRow) => JSON.parse(wedding.mealChoices) as MealChoice[];
+// A guest list asks once for each answer.
+const mealChoices = new LRUCache<string, MealChoice[]>({
+  max: 500,
+  memoMethod: (text) => JSON.parse(text) as MealChoice[],
+});
+
+export const mealChoicesOf = (wedding: WeddingRow): MealChoice[] => mealChoices.memo(wedding.mealChoices);
 
 /** The same for hosts and guests: its only phone is the contact that the hosts chose to publish. */
 export function toWedding({ publicUrl }: Context, row: WeddingRow): Wedding {
