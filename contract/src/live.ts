@@ -6,6 +6,8 @@ export interface LivePayloads {
   'invite.changed': object;
   /** To hosts. Without ids, any guest may have changed. */
   'guests.changed': { guestIds?: string[] };
+  /** To hosts, in place of `guests.changed`: these guests were sent their invite, answered or checked in. */
+  'guests.progressed': { guestIds: string[] };
   'announcement.new': { id: string; title: string; body: string; urgent: boolean };
   'announcement.deleted': { id: string };
   'song.status': { id: string; status: string };

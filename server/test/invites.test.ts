@@ -21,9 +21,9 @@ test('an invitation is marked as sent, hosts hear of it, and it can be undone', 
     invitedAt: '2027-01-10T10:00:00+05:30',
     remindedAt: null,
   });
-  expect(await socket.next('guests.changed')).toEqual({ guestIds: [guest.id] });
+  expect(await socket.next('guests.progressed')).toEqual({ guestIds: [guest.id] });
   expect(await host.delete(`${url}/sent`)).toMatchObject({ inviteStatus: 'not_sent', invitedAt: null });
-  expect(await socket.next('guests.changed')).toEqual({ guestIds: [guest.id] });
+  expect(await socket.next('guests.progressed')).toEqual({ guestIds: [guest.id] });
   socket.close();
 });
 

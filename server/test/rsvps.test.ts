@@ -32,8 +32,10 @@ test('a party of 3 cannot bring 4, and 3 raises the count by 3, live', async () 
   expect(await tally()).toMatchObject({ attending: 0, noReply: 1 });
 
   expect((await answer({ status: 'attending', headcount: 3 })).status).toBe(200);
-  expect(await socket.next('guests.changed')).toEqual({ guestIds: [asha.guest.id] });
+  expect(await socket.next('guests.progressed')).toEqual({ guestIds: [asha.guest.id] });
   expect(await tally()).toMatchObject({ attending: 3, attendingInvites: 1, noReply: 0 });
+  await socket.settled();
+  expect(socket.messages).toHaveLength(1);
 });
 
 test.each([

@@ -7,7 +7,15 @@ const dashboardQuery = queryOptions({
   queryFn: ({ signal }) => read<Dashboard>('/dashboard', { signal }),
   meta: {
     saved: true,
-    refreshOn: ['guests.changed', 'events.changed', 'wedding.changed', 'media.status', 'circle.status', 'song.status'],
+    refreshOn: [
+      'guests.changed',
+      'guests.progressed',
+      'events.changed',
+      'wedding.changed',
+      'media.status',
+      'circle.status',
+      'song.status',
+    ],
   },
 });
 

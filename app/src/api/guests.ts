@@ -10,6 +10,7 @@ import { useLiveMessage } from './live';
 function useGuestChanges(): void {
   const client = useQueryClient();
   useLiveMessage('guests.changed', (change) => followChange(client, change));
+  useLiveMessage('guests.progressed', (change) => followChange(client, change));
 }
 
 /** Every guest, revoked ones included, sorted by name and kept live. */

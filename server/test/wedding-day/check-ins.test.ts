@@ -29,7 +29,7 @@ test('a second scan is refused with the time of the first, and hosts hear of the
     guestName: 'Asha Sharma',
     rsvp: null,
   });
-  expect(await socket.next('guests.changed')).toEqual({ guestIds: [asha.id] });
+  expect(await socket.next('guests.progressed')).toEqual({ guestIds: [asha.id] });
   server.clock.advance(600_000);
   expect(await scan(asha.qrToken)).toMatchObject({ status: 422, body: { code: 'already_checked_in', checkedInAt } });
   expect((await host.get<List<Guest>>('/guests')).items[0]?.checkIns).toEqual([{ eventId: event.id, checkedInAt }]);

@@ -39,7 +39,7 @@ export async function checkGuestIn({ clock, live }: Context, tx: Tx, host: HostC
     const { checkedInAt } = await readCheckIn(tx, wedding, event.id, guestId);
     throw new Refusal('already_checked_in', { checkedInAt, guestName });
   }
-  live.send(tx, wedding.id, { hosts: true }, { type: 'guests.changed', data: { guestIds: [guestId] } });
+  live.guestProgressed(tx, wedding.id, guestId);
   return guestId;
 }
 

@@ -14,7 +14,7 @@ export const setMark = ({ db, live, clock }: Context, weddingId: string, id: str
     if (codeStatus === 'revoked') throw new Refusal('code_revoked');
     if (sharedCode && sharedCode !== inviteCode) throw new Refusal('code_replaced');
     await updateGuest(tx, weddingId, id, { [mark]: clock.now() });
-    live.send(tx, weddingId, { hosts: true }, { type: 'guests.changed', data: { guestIds: [id] } });
+    live.guestProgressed(tx, weddingId, id);
   });
 
 export const undoMark = ({ db, live }: Context, weddingId: string, id: string, mark: Mark, backTo?: string) =>
@@ -24,5 +24,5 @@ export const undoMark = ({ db, live }: Context, weddingId: string, id: string, m
     // An undo only goes back: it can't bring back a mark that a new code has cleared.
     const earlier = backTo && marked !== null ? Math.min(marked, Date.parse(backTo)) : null;
     await updateGuest(tx, weddingId, id, { [mark]: earlier });
-    live.send(tx, weddingId, { hosts: true }, { type: 'guests.changed', data: { guestIds: [id] } });
+    live.guestProgressed(tx, weddingId, id);
   });

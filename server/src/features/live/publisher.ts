@@ -18,6 +18,20 @@ export class LivePublisher {
   /** Tells the hosts and the guest's own phones. */
   guestChanged(tx: Tx, weddingId: string, guestId: string): void {
     this.send(tx, weddingId, { hosts: true }, { type: 'guests.changed', data: { guestIds: [guestId] } });
+    this.inviteChanged(tx, weddingId, guestId);
+  }
+
+  /** These come in their thousands, so they have a message that only the guest list and the totals follow. */
+  guestProgressed(tx: Tx, weddingId: string, guestId: string): void {
+    this.send(tx, weddingId, { hosts: true }, { type: 'guests.progressed', data: { guestIds: [guestId] } });
+  }
+
+  answersChanged(tx: Tx, weddingId: string, guestId: string): void {
+    this.guestProgressed(tx, weddingId, guestId);
+    this.inviteChanged(tx, weddingId, guestId);
+  }
+
+  private inviteChanged(tx: Tx, weddingId: string, guestId: string): void {
     this.send(tx, weddingId, { guests: [guestId] }, { type: 'invite.changed', data: {} });
   }
 }

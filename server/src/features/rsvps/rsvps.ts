@@ -66,7 +66,7 @@ export const answerAsGuest = ({ db, clock, live }: Context, caller: GuestCaller,
       tapSequence: sequence,
     };
     await saveAnswer(tx, row);
-    live.guestChanged(tx, wedding.id, guestId);
+    live.answersChanged(tx, wedding.id, guestId);
     return row;
   });
 
@@ -84,7 +84,7 @@ export const attendUnanswered = ({ db, clock, live }: Context, caller: GuestCall
       const answer = checkedAnswer(wedding, invitation, { ...given, status: 'attending' });
       await saveAnswer(tx, { guestId: guest.id, eventId, ...answer, updatedAt: now, recordedBy: null, ...noTap });
     }
-    live.guestChanged(tx, wedding.id, guest.id);
+    live.answersChanged(tx, wedding.id, guest.id);
   });
 
 interface GuestAtEvent {
@@ -104,7 +104,7 @@ export const answerAsHost = (
     await updateGuest(tx, wedding.id, guestId, { codeRenewed: 0 });
     const answer = checkedAnswer(wedding, await invitationTo(tx, wedding.id, guestId, eventId), given);
     await saveAnswer(tx, { guestId, eventId, ...answer, updatedAt: clock.now(), recordedBy: userId, ...noTap });
-    live.guestChanged(tx, wedding.id, guestId);
+    live.answersChanged(tx, wedding.id, guestId);
   });
 
 export const clearAnswer = (
@@ -116,5 +116,5 @@ export const clearAnswer = (
     found(events.find(({ id }) => id === eventId));
     await readGuest(tx, wedding.id, guestId);
     await deleteAnswer(tx, guestId, eventId);
-    live.guestChanged(tx, wedding.id, guestId);
+    live.answersChanged(tx, wedding.id, guestId);
   });
