@@ -41,5 +41,11 @@ export interface List<Item> {
   nextCursor?: string;
 }
 
+/** Forms and query strings send an empty value for "none". */
+export const orEmpty = <Value extends z.ZodType>(value: Value) => z.union([value, z.literal('')]).optional();
+
+/** For lists in order of time. */
+export const pageQuery = z.object({ cursor: orEmpty(z.string().regex(/^\d{1,15}_[\w-]+$/)) });
+
 /** `?confirm=true` goes ahead with a change that was first refused for what it would lose. */
 export const confirmQuery = z.object({ confirm: z.stringbool().optional() });

@@ -2,10 +2,7 @@ import { z } from 'zod';
 import { sides } from '../choices';
 import { limits } from '../limits';
 import { mediaKinds, mediaStatuses } from '../rules/media';
-import { id, optionalText, venueTime } from './common';
-
-/** Forms and query strings send an empty value for "none". */
-const orEmpty = <Value extends z.ZodType>(value: Value) => z.union([value, z.literal('')]).optional();
+import { id, optionalText, orEmpty, pageQuery, venueTime } from './common';
 
 /** The text fields of an upload. Its files are `file` and, for a video, `poster`. */
 export const newMedia = z.object({
@@ -14,8 +11,6 @@ export const newMedia = z.object({
   circleId: orEmpty(id),
 });
 export type NewMedia = z.infer<typeof newMedia>;
-
-export const pageQuery = z.object({ cursor: orEmpty(z.string().regex(/^\d{1,15}_[\w-]+$/)) });
 
 export const mediaQuery = pageQuery.extend({
   side: orEmpty(z.enum(['all', 'bride', 'groom'])),

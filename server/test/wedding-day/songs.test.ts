@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { limits } from '@wedding/contract/limits';
 import type { List } from '@wedding/contract/schemas/common';
 import type { SongRequest } from '@wedding/contract/schemas/songs';
 import { expect, test } from 'vitest';
+import { SECOND } from '../../src/lib/clock';
 import { addEvent, hostWithWedding, listen, signedInGuest, type Client } from '../support';
 import { serverForFile } from '../support/use-server';
 
@@ -86,4 +89,22 @@ test("only guests request, and only the wedding's hosts decide", async () => {
   expect(await songsFor(otherHost)).toEqual([]);
   const tooLong = await asha.send('POST', '/song-requests', { title: ' ', dedication: 'd'.repeat(141) });
   expect(tooLong.body.fields).toEqual({ title: { code: 'required' }, dedication: { code: 'too_long', limit: 140 } });
+});
+
+test('a long queue comes in pages, oldest first, also where requests share a time', async () => {
+  const { host, asha } = await duringTheSangeet();
+  const songs = Array.from({ length: limits.pageSize + 2 }, (_, index) => ({
+    id: randomUUID(),
+    ...{ weddingId: host.wedding.id, guestId: asha.guest.id, title: 'Kala Chashma', artist: '', dedication: '' },
+    status: 'played' as const,
+    createdAt: Math.floor(index / 3) * SECOND,
+  }));
+  await server.context.db.write((tx) => tx.insertInto('songRequests').values(songs).execute());
+
+  const first = await host.get<List<SongRequest>>('/song-requests');
+  const second = await host.get<List<SongRequest>>(`/song-requests?cursor=${first.nextCursor}`);
+  expect([first.items.length, second.nextCursor]).toEqual([limits.pageSize, undefined]);
+  const listed = [...first.items, ...second.items];
+  expect(listed.map(({ createdAt }) => Date.parse(createdAt))).toEqual(songs.map(({ createdAt }) => createdAt));
+  expect(new Set(listed.map(({ id }) => id)).size).toBe(songs.length);
 });

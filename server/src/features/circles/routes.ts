@@ -10,7 +10,7 @@ import { listOf } from '@wedding/contract/schemas/common';
 import { z } from 'zod';
 import type { Feature } from '../../context';
 import { createOnce } from '../../http/create-once';
-import { route } from '../../http/route';
+import { JsonText, route } from '../../http/route';
 import { createCircle, deleteCircle, regenerateCircleCode } from './circles';
 import { decideMembership, joinByCode, requestAccess } from './membership';
 import { circlesListedTo, hostCircleById, hostCircles, membersOf, toGuestCircle } from './queries';
@@ -91,7 +91,7 @@ export const circleRoutes: Feature = (app, context) => {
     summary: "A circle's members and waiting requests",
     access: 'host',
     response: listOf(circleMember),
-    handler: async ({ caller, params }) => ({ items: await membersOf(db.read, caller.wedding, params.id) }),
+    handler: async ({ caller, params }) => JsonText.of({ items: await membersOf(db.read, caller.wedding, params.id) }),
   });
 
   route(app, {

@@ -3,11 +3,11 @@ import type { Media, MediaQuery } from '@wedding/contract/schemas/media';
 import type { InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
+import { pageByTime } from '../../db/paging';
 import type { MemberCaller } from '../../http/gate';
 import { found } from '../../lib/refusal';
 import { toVenueTime } from '../../lib/venue-time';
 import { checkMayEnter, circlesJoinedBy } from '../circles/queries';
-import { newestFirst } from './paging';
 import { signedUrl } from './signed-files';
 
 export const FULL_FILES = '/files/media';
@@ -69,5 +69,5 @@ export async function mediaPage(context: Context, caller: MemberCaller, query: M
   }
   if (side && side !== 'all') feed = feed.where('media.side', 'in', [side, 'both']);
   if (status) feed = feed.where('media.status', '=', status);
-  return newestFirst(feed, 'media', cursor, (row) => toMedia(context, caller, row));
+  return pageByTime(feed, 'media', cursor, (row) => toMedia(context, caller, row));
 }

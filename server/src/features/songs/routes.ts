@@ -1,9 +1,9 @@
-import { listOf } from '@wedding/contract/schemas/common';
+import { listOf, pageQuery } from '@wedding/contract/schemas/common';
 import { newSongRequest, songDecision, songRequest } from '@wedding/contract/schemas/songs';
 import type { Feature } from '../../context';
 import { createOnce } from '../../http/create-once';
-import { route } from '../../http/route';
-import { decideSong, listSongs, readSong, requestSong } from './songs';
+import { JsonText, route } from '../../http/route';
+import { decideSong, readSong, requestSong, songPage } from './songs';
 
 export const songRoutes: Feature = (app, context) => {
   const { db } = context;
@@ -13,8 +13,9 @@ export const songRoutes: Feature = (app, context) => {
     url: '/song-requests',
     summary: 'Song requests, oldest first. A guest gets only their own',
     access: 'member',
+    query: pageQuery,
     response: listOf(songRequest),
-    handler: async ({ caller }) => ({ items: await listSongs(db.read, caller) }),
+    handler: async ({ caller, query }) => JsonText.of(await songPage(db.read, caller, query.cursor)),
   });
 
   route(app, {

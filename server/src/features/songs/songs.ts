@@ -4,6 +4,7 @@ import { isInProgress } from '@wedding/contract/rules/event-windows';
 import type { NewSongRequest, SongDecision, SongRequest } from '@wedding/contract/schemas/songs';
 import type { Context } from '../../context';
 import { lockRow, type Db, type Tables, type Tx } from '../../db/database';
+import { pageByTime } from '../../db/paging';
 import type { GuestCaller, HostCaller, MemberCaller } from '../../http/gate';
 import { found, Refusal } from '../../lib/refusal';
 import { toVenueTime } from '../../lib/venue-time';
@@ -27,10 +28,8 @@ const toSong = (row: SongRow & { guestName: string }, { wedding }: MemberCaller)
   createdAt: toVenueTime(row.createdAt, wedding.timeZone),
 });
 
-export async function listSongs(db: Db, caller: MemberCaller): Promise<SongRequest[]> {
-  const rows = await songsVisibleTo(db, caller).orderBy('songRequests.createdAt').orderBy('songRequests.id').execute();
-  return rows.map((row) => toSong(row, caller));
-}
+export const songPage = (db: Db, caller: MemberCaller, cursor: string | undefined) =>
+  pageByTime(songsVisibleTo(db, caller), 'songRequests', cursor, (row) => toSong(row, caller));
 
 export const readSong = async (db: Db, caller: MemberCaller, id: string): Promise<SongRequest> =>
   toSong(found(await songsVisibleTo(db, caller).where('songRequests.id', '=', id).executeTakeFirst()), caller);

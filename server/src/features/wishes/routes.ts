@@ -1,14 +1,13 @@
-import { listOf } from '@wedding/contract/schemas/common';
-import { pageQuery } from '@wedding/contract/schemas/media';
+import { listOf, pageQuery } from '@wedding/contract/schemas/common';
 import { newWish, wish } from '@wedding/contract/schemas/wishes';
 import type { FastifyRequest } from 'fastify';
 import type { Context, Feature } from '../../context';
+import { pageByTime } from '../../db/paging';
 import { createOnce } from '../../http/create-once';
 import { parseInput } from '../../http/errors';
 import { admit, type GuestCaller } from '../../http/gate';
 import { route } from '../../http/route';
 import { found } from '../../lib/refusal';
-import { newestFirst } from '../media/paging';
 import { PHOTO, writePhoto } from '../media/photos';
 import { receiveFiles } from '../media/receive';
 import { signedFileRoute } from '../media/signed-files';
@@ -46,7 +45,7 @@ export const wishRoutes: Feature = (app, context) => {
     query: pageQuery,
     response: listOf(wish),
     handler: ({ caller, query }) =>
-      newestFirst(wishesSeenBy(db.read, caller), 'wishes', query.cursor, (row) => toWish(context, caller, row)),
+      pageByTime(wishesSeenBy(db.read, caller), 'wishes', query.cursor, (row) => toWish(context, caller, row)),
   });
 
   route(app, {
