@@ -4,6 +4,7 @@ import { json } from 'node:stream/consumers';
 import type { List } from '@wedding/contract/schemas/common';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { GuestSession } from '@wedding/contract/schemas/sessions';
+import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Tx } from '../src/db/database';
 import { startDemo } from '../src/demo/start-demo';
@@ -54,6 +55,13 @@ test('a write is unseen until it commits, and one that fails leaves its neighbou
     ['A', 'C'],
     ['A', 'C'],
   ]);
+});
+
+test('a read that fails leaves those that arrived with it alone', async () => {
+  const { read } = (await serverForTest()).context.db;
+  const secrets = () => read.selectFrom('secrets').select('name').execute();
+  const outcomes = await Promise.allSettled([secrets(), sql`select * from nowhere`.execute(read), secrets()]);
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
 });
 
 test('a job runs once a turn, however many servers share the database', async () => {

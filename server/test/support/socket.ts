@@ -10,15 +10,21 @@ export interface TestSocket {
   next<Type extends LiveType>(type: Type): Promise<LivePayloads[Type]>;
   /** Resolves once all that the server has already sent has arrived. Use it before asserting silence. */
   settled(): Promise<void>;
+  /** Resolves at the server's next ping. */
+  pinged(): Promise<unknown>;
   /** Resolves with the close code. */
   closed: Promise<number>;
   close(): void;
 }
 
 /** Opens the person's socket. Rejects if the server refuses it. */
-export async function listen(server: { url: string }, person: Client): Promise<TestSocket> {
+export async function listen(
+  server: { url: string },
+  person: Client,
+  options?: WebSocket.ClientOptions,
+): Promise<TestSocket> {
   const query = new URLSearchParams({ token: person.token, weddingId: person.headers['x-wedding-id'] ?? '' });
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws?${query.toString()}`);
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws?${query.toString()}`, options);
   const messages: LiveMessage[] = [];
   const taken = new Set<LiveMessage>();
   socket.on('message', (frame: Buffer) => messages.push(JSON.parse(frame.toString()) as LiveMessage));
@@ -42,6 +48,7 @@ export async function listen(server: { url: string }, person: Client): Promise<T
       socket.ping();
       await once(socket, 'pong');
     },
+    pinged: () => once(socket, 'ping'),
     close: () => socket.close(),
   };
 }

@@ -5,7 +5,7 @@ import { SECOND } from '../../lib/clock';
 import { Refusal } from '../../lib/refusal';
 import { Sockets } from './sockets';
 
-const HEARTBEAT = 30 * SECOND;
+export const HEARTBEAT = 30 * SECOND;
 /** The standard close code for "try again later". */
 const TRY_AGAIN = 1013;
 

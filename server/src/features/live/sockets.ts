@@ -4,8 +4,8 @@ import { accessEndedCloseCode } from '@wedding/contract/live';
 import type { LiveAudience, LiveEnding, LiveSignal } from '../../adapters/live-bus';
 import { chunksOf } from '../../lib/lists';
 
-const SOCKETS_PER_TURN = 500;
-const MAX_UNSENT_BYTES = 1024 * 1024;
+export const SOCKETS_PER_TURN = 500;
+export const MAX_UNSENT_BYTES = 1024 * 1024;
 
 export interface Listener {
   socket: WebSocket;
