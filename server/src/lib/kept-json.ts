@@ -11,10 +11,13 @@ const kept = new LRUCache<string, { sources: readonly string[]; json: Buffer }>(
  * The JSON that `render` gives, from memory if it was last made from the same `sources`. Those must be all that it
  * depends on, as just read from the database. So a copy is never older than an edit, whichever process made that.
  */
-export function keptJson(key: string, sources: readonly string[], render: () => string): Buffer {
+export function keptJson(key: string, sources: readonly string[], render: () => string | Buffer): Buffer {
   const earlier = kept.get(key);
-  if (earlier?.sources.every((source, index) => source === sources[index])) return earlier.json;
-  const json = Buffer.from(render());
+  const isSame =
+    earlier?.sources.length === sources.length && earlier.sources.every((source, index) => source === sources[index]);
+  if (isSame) return earlier.json;
+  const rendered = render();
+  const json = typeof rendered === 'string' ? Buffer.from(rendered) : rendered;
   kept.set(key, { sources, json });
   return json;
 }

@@ -5,10 +5,11 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { JsonText } from '../../http/route';
 import { keptJson } from '../../lib/kept-json';
+import { digest } from '../../lib/random';
 import { found, invalidField } from '../../lib/refusal';
 import type { WeddingSnapshot } from '../weddings/snapshot';
 import { toGuest } from './present';
-import { guestRecords, hostPhonesOf, type GuestRecord } from './records';
+import { guestRecords, readListSetting, type GuestRecord } from './records';
 
 interface Selection {
   cursor?: string;
@@ -28,37 +29,44 @@ async function recordPage(db: Db, weddingId: string, { cursor, ids }: Selection)
   return { items, ...(next && { nextCursor: String(next.position) }) };
 }
 
+const readPage = (context: Context, snapshot: WeddingSnapshot, selection: Selection) =>
+  Promise.all([recordPage(context.db.read, snapshot.wedding.id, selection), readListSetting(context, snapshot)]);
+
 export async function guestPage(
   context: Context,
   snapshot: WeddingSnapshot,
   selection: Selection,
 ): Promise<List<Guest>> {
-  const page = await recordPage(context.db.read, snapshot.wedding.id, selection);
-  const hostPhones = await hostPhonesOf(context.db.read, snapshot.wedding.id);
-  return { ...page, items: page.items.map((record) => toGuest(context, snapshot, hostPhones, record)) };
+  const [page, setting] = await readPage(context, snapshot, selection);
+  return { ...page, items: page.items.map((record) => toGuest(setting, record)) };
 }
 
 const comma = Buffer.from(',');
 
-/** The same page as JSON, in which only the guests who have changed are written anew. */
+function listJson(items: Buffer[], nextCursor: string): Buffer {
+  const ending = nextCursor ? `],"nextCursor":"${nextCursor}"}` : ']}';
+  return Buffer.concat([
+    Buffer.from('{"items":['),
+    ...items.flatMap((item) => [comma, item]).slice(1),
+    Buffer.from(ending),
+  ]);
+}
+
+const sourcesOf = (guest: GuestRecord) => [guest.id, guest.details, guest.exceptions, guest.answers, guest.checkIns];
+
+/** The same page as JSON. It is put together only if it has changed, and only its changed guests are written anew. */
 export async function guestPageJson(
   context: Context,
   snapshot: WeddingSnapshot,
   selection: Selection,
 ): Promise<JsonText<List<Guest>>> {
-  const { items, nextCursor } = await recordPage(context.db.read, snapshot.wedding.id, selection);
-  const hostPhones = await hostPhonesOf(context.db.read, snapshot.wedding.id);
-  const setting = JSON.stringify([context.publicUrl, snapshot.wedding.revision, hostPhones]);
-  const parts = items.flatMap((record) => {
-    const { id, details, exceptions, answers, checkIns } = record;
-    const sources = [setting, details, exceptions, answers, checkIns];
-    return [
-      comma,
-      keptJson(`guest ${id}`, sources, () => JSON.stringify(toGuest(context, snapshot, hostPhones, record))),
-    ];
-  });
-  const ending = nextCursor ? `],"nextCursor":"${nextCursor}"}` : ']}';
-  return new JsonText(Buffer.concat([Buffer.from('{"items":['), ...parts.slice(1), Buffer.from(ending)]));
+  const [{ items, nextCursor = '' }, setting] = await readPage(context, snapshot, selection);
+  const shared = digest(JSON.stringify(setting));
+  const guestJson = (record: GuestRecord) =>
+    keptJson(`guest ${record.id}`, [shared, ...sourcesOf(record)], () => JSON.stringify(toGuest(setting, record)));
+  const key = `${items.length} guests from ${items[0]?.id}`;
+  const sources = [shared, nextCursor, ...items.flatMap(sourcesOf)];
+  return new JsonText(keptJson(key, sources, () => listJson(items.map(guestJson), nextCursor)));
 }
 
 export const guestById = async (context: Context, snapshot: WeddingSnapshot, id: string): Promise<Guest> =>

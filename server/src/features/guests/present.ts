@@ -8,9 +8,8 @@ import { spacePhone } from '../../lib/phone';
 import { toVenueTime, toVenueTimeOrNull } from '../../lib/venue-time';
 import { toTrackedRsvp } from '../rsvps/present';
 import { toWedding } from '../weddings/present';
-import type { WeddingSnapshot } from '../weddings/snapshot';
 import { answerFrom, plansOf } from './plans';
-import type { GuestRecord, HostPhones } from './records';
+import type { GuestRecord, ListSetting } from './records';
 
 function toOwnInvite({ id, weddingId, name, side, partySizeMax, qrToken, language, note }: OwnInvite): OwnInvite {
   return { id, weddingId, name, side, partySizeMax, qrToken, language, note };
@@ -32,13 +31,8 @@ export function inviteStatusOf(
 }
 
 /** A guest as hosts see them. */
-export function toGuest(
-  { publicUrl }: Context,
-  { wedding, events }: WeddingSnapshot,
-  hostPhones: HostPhones,
-  record: GuestRecord,
-): Guest {
-  const { timeZone, slug } = wedding;
+export function toGuest(setting: ListSetting, record: GuestRecord): Guest {
+  const { weddingId, inviteBase, timeZone, events } = setting;
   const [name, phone, side, partySizeMax, language, note, inviteCode, codeStatus, codeRenewed, qrToken, ...times] =
     unpack(record.details);
   const [invitedAt, remindedAt, lastSeenAt] = times;
@@ -46,11 +40,11 @@ export function toGuest(
   const rsvps: Guest['rsvps'] = [];
   for (const { event, answer } of plansOf(events, record)) {
     eventIds.push(event.id);
-    if (answer) rsvps.push(toTrackedRsvp(answerFrom(answer), wedding, hostPhones));
+    if (answer) rsvps.push(toTrackedRsvp(answerFrom(answer), setting));
   }
   return {
     id: record.id,
-    weddingId: wedding.id,
+    weddingId,
     name,
     side,
     partySizeMax,
@@ -60,7 +54,7 @@ export function toGuest(
     phone,
     phoneDisplay: phone && spacePhone(phone),
     inviteCode,
-    inviteUrl: `${publicUrl}/i/${slug}#${inviteCode}`,
+    inviteUrl: `${inviteBase}#${inviteCode}`,
     codeStatus,
     inviteStatus: inviteStatusOf({ codeRenewed, lastSeenAt, invitedAt }, rsvps.length > 0),
     eventIds,

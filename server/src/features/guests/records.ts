@@ -1,7 +1,9 @@
 import type { InferResult } from 'kysely';
+import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { packGuest } from '../../db/packed';
 import { answerColumns } from '../rsvps/queries';
+import type { WeddingSnapshot } from '../weddings/snapshot';
 import { packedCheckIns, packedPlans } from './plans';
 import { listedGuests } from './queries';
 
@@ -30,15 +32,22 @@ export const guestRecords = (db: Db, weddingId: string) =>
 
 export type GuestRecord = InferResult<ReturnType<typeof guestRecords>>[number];
 
-/** By user id. */
-export type HostPhones = Record<string, string>;
-
-export async function hostPhonesOf(db: Db, weddingId: string): Promise<HostPhones> {
-  const hosts = await db
+/** All that a listed guest depends on besides their record. */
+export async function readListSetting({ db, publicUrl }: Context, { wedding, events }: WeddingSnapshot) {
+  const hosts = await db.read
     .selectFrom('hostMembers')
     .innerJoin('users', 'users.id', 'hostMembers.userId')
     .select(['users.id', 'phone'])
-    .where('weddingId', '=', weddingId)
+    .where('weddingId', '=', wedding.id)
     .execute();
-  return Object.fromEntries(hosts.map(({ id, phone }) => [id, phone]));
+  return {
+    weddingId: wedding.id,
+    inviteBase: `${publicUrl}/i/${wedding.slug}`,
+    timeZone: wedding.timeZone,
+    mealChoices: wedding.mealChoices,
+    events: events.map(({ id, audience }) => ({ id, audience })),
+    hostPhones: Object.fromEntries(hosts.map(({ id, phone }) => [id, phone])),
+  };
 }
+
+export type ListSetting = Awaited<ReturnType<typeof readListSetting>>;

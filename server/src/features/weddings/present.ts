@@ -16,7 +16,9 @@ const mealChoices = new LRUCache<string, MealChoice[]>({
   memoMethod: (text) => JSON.parse(text) as MealChoice[],
 });
 
-export const mealChoicesOf = (wedding: WeddingRow): MealChoice[] => mealChoices.memo(wedding.mealChoices);
+export type Menu = Pick<WeddingRow, 'mealChoices'>;
+
+export const mealChoicesOf = (wedding: Menu): MealChoice[] => mealChoices.memo(wedding.mealChoices);
 
 /** The same for hosts and guests: its only phone is the contact that the hosts chose to publish. */
 export function toWedding({ publicUrl }: Context, row: WeddingRow): Wedding {
