@@ -2,6 +2,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
 import type { Database, Db, Tx } from './database';
 
+/** Lets requests that have already arrived pass the gate and join in. On an idle server a turn takes microseconds. */
+const TURNS_TO_GATHER = 4;
+
 interface WaitingWrite {
   work: (tx: Tx) => Promise<unknown>;
   resolve: (result: never) => void;
@@ -53,7 +56,7 @@ export function groupCommit(file: Sqlite.Database, db: Db) {
 
   async function drain(): Promise<void> {
     while (waiting.length > 0) {
-      await nextTurn();
+      for (let turn = 0; turn < TURNS_TO_GATHER; turn++) await nextTurn();
       const group = waiting;
       waiting = [];
       await runTogether(group).catch((error) => {
