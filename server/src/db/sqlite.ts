@@ -66,6 +66,8 @@ export function openSqlite(path: string): Database {
   writer.pragma('foreign_keys = ON');
   // Four times the default, so that a page which changes often is copied back to the file less often.
   writer.pragma('wal_autocheckpoint = 4000');
+  // In kB, taken only as needed. A dashboard of 5,000 guests reads more than the default 16 MB holds.
+  writer.pragma('cache_size = -64000');
   // Deleted names and phones must not linger in free pages.
   writer.pragma('secure_delete = ON');
   writer.pragma('temp_store = MEMORY');

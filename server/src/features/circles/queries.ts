@@ -66,12 +66,14 @@ const membersAndRequests = (db: Db, weddingId: string) =>
     .innerJoin('circleMembers', 'circleMembers.guestId', 'guests.id')
     .where('status', 'in', ['member', 'requested']);
 
-export async function hostCircles(db: Db, weddingId: string): Promise<HostCircle[]> {
-  const totals = await membersAndRequests(db, weddingId)
+export async function hostCircles(db: Db, weddingId: string, onlyId?: string): Promise<HostCircle[]> {
+  const circles = onlyId ? [await readCircle(db, weddingId, onlyId)] : await circlesOf(db, weddingId).execute();
+  const members = membersAndRequests(db, weddingId);
+  const totals = await (onlyId ? members.where('circleId', '=', onlyId) : members)
     .select(({ fn }) => ['circleId', 'status', fn.countAll<number>().as('count')])
     .groupBy(['circleId', 'status'])
     .execute();
-  return (await circlesOf(db, weddingId).execute()).map(({ id, name, code, requestable }) => {
+  return circles.map(({ id, name, code, requestable }) => {
     const count = (wanted: string) => totals.find((row) => row.circleId === id && row.status === wanted)?.count ?? 0;
     const counts = { memberCount: count('member'), requestCount: count('requested') };
     return { id, weddingId, name, code, requestable: requestable === 1, ...counts };
@@ -79,7 +81,7 @@ export async function hostCircles(db: Db, weddingId: string): Promise<HostCircle
 }
 
 export const hostCircleById = async (db: Db, weddingId: string, id: string): Promise<HostCircle> =>
-  found((await hostCircles(db, weddingId)).find((circle) => circle.id === id));
+  found((await hostCircles(db, weddingId, id))[0]);
 
 export async function membersOf(db: Db, wedding: WeddingRow, circleId: string): Promise<CircleMember[]> {
   await readCircle(db, wedding.id, circleId);
