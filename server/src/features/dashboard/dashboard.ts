@@ -65,6 +65,8 @@ function counterFor({ id, audience, mealsOn }: EventRow, wedding: WeddingRow) {
   };
 }
 
+type Plans = { event: ReturnType<typeof counterFor>; answer: AnswerCells | undefined }[];
+
 /** Counted here, since the database would first sort every answer in order to group them. */
 export async function dashboardOf(db: Db, { wedding, events }: WeddingSnapshot, now: number): Promise<Dashboard> {
   const [guests, waiting] = await Promise.all([guestSummaries(db, wedding.id), waitingCounts(db, wedding.id)]);
@@ -72,9 +74,14 @@ export async function dashboardOf(db: Db, { wedding, events }: WeddingSnapshot, 
   const invites = { not_sent: 0, sent: 0, opened: 0, replied: 0 };
   let peopleInvited = 0;
 
+  // Many guests answer alike, above all with "Attending all". Their answers are unpacked once.
+  const knownPlans = new Map<string, Plans>();
+
   for (const guest of guests) {
     const [side, partySizeMax, codeRenewed, lastSeenAt, invitedAt] = unpack(guest.details);
-    const plans = plansOf(counters, guest);
+    const key = guest.exceptions + guest.answers;
+    let plans = knownPlans.get(key);
+    if (!plans) knownPlans.set(key, (plans = plansOf(counters, guest)));
     for (const { event, answer } of plans) {
       if (answer) event.addAnswer(side, answer);
       else event.addInvite(side, 'noReply');
