@@ -1,7 +1,9 @@
-import jsQR from 'jsqr';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { expect } from 'vitest';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 interface Recorded {
   shares: { text?: string; name: string; dataUrl: string; duringTap: boolean }[];
@@ -48,9 +50,12 @@ export async function recordSharing(page: Page, { canShareFiles = true } = {}) {
   };
 }
 
+// The app's own decoder, which would otherwise be fetched from a CDN.
+const decoder = await readFile(createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'));
+prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(decoder).buffer } });
+
 /** The card's QR after a messenger has had its way: at most 1600 on the long side, as a rough JPEG. */
 export async function qrAfterMessenger(png: Buffer): Promise<string | undefined> {
   const jpeg = await sharp(png).resize(1600, 1600, { fit: 'inside' }).jpeg({ quality: 60 }).toBuffer();
-  const { data, info } = await sharp(jpeg).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
+  return (await readBarcodes(jpeg, { formats: ['QRCode'] }))[0]?.text;
 }

@@ -79,6 +79,8 @@ export function SortableLineup({ eventId, saved, scrollRef, onEdit }: Props) {
         rowGap={12}
         customHandle
         dragActivationDelay={0}
+        // A drag starts a frame after the touch, and a quick finger on a slow phone has moved far by then.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         overDrag="vertical"
         scrollableRef={scrollRef}
