@@ -21,6 +21,7 @@ const config: ExpoConfig = {
   name: 'Wedding Companion',
   slug: 'wedding-companion',
   scheme: 'weddingcompanion',
+  platforms: ['android', 'ios'],
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
@@ -50,7 +51,6 @@ const config: ExpoConfig = {
         ]
       : [],
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
   extra: { hasMapsKey: Boolean(mapsKey), hasFirebase },
   plugins: [
     // First, or react-native-share's plugin would reset their build properties.

@@ -3,9 +3,6 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// The web's QR decoder comes from our own server.
-config.resolver.assetExts.push('wasm');
-
 // Paper draws our icons, in place of a second icon font of 479 kB.
 const paperIconModule = /material-design-icons$|MaterialCommunityIcons$/;
 config.resolver.resolveRequest = (context, name, platform) =>

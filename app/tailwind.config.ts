@@ -6,8 +6,10 @@ const inPixels = (entries: [string, number][]) =>
 const halfSteps = Array.from({ length: 193 }, (_, index): [string, number] => [String(index / 2), index * 2]);
 
 export default {
-  content: ['./src/**/*.tsx'],
+  content: { relative: true, files: ['./src/**/*.tsx'] },
   darkMode: 'class',
+  // Or every element would carry fifty custom properties, which slows each change of style.
+  experimental: { optimizeUniversalDefaults: true },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset') as Config],
   theme: {

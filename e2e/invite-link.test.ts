@@ -43,6 +43,6 @@ test('a link to no wedding opens the code screen and says so', async () => {
 });
 
 test('a missing file is an error that no cache keeps', async () => {
-  const { status, headers } = await site.server.stranger.send('GET', '/_expo/missing.js');
+  const { status, headers } = await site.server.stranger.send('GET', '/assets/missing.js');
   expect([status, headers.get('cache-control')]).toEqual([404, 'no-store']);
 });

@@ -19,6 +19,7 @@ const picture = (width: number, height: number, body: string) =>
 
 export const appPictures = (): Record<string, Sharp> => ({
   icon: picture(1024, 1024, sky + centred(halo + paths(mandap()), 512, 500, 2.9)).removeAlpha(),
+  favicon: picture(64, 64, sky + centred(paths(mandap()), 32, 31, 0.22)),
   'icon-background': picture(1024, 1024, sky + centred(halo, 512, 500, 2.2)),
   'icon-foreground': picture(1024, 1024, centred(paths(mandap()), 512, 490, 1.75)),
   splash: picture(

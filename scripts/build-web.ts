@@ -1,14 +1,13 @@
-import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { linkPreview } from './art';
-import { expoExport } from './expo-export';
+import { bundleApp } from './web/bundle';
 import { writeFonts } from './web/fonts';
 import { pageCss } from './web/page-css';
 
-const exported = 'app/dist/web';
 const webDir = 'dist/web';
 const urlsOf = async (pattern: RegExp) =>
   (await readdir(webDir, { recursive: true }))
@@ -28,14 +27,12 @@ async function compress(url: string) {
   const file = join(webDir, url);
   const bytes = await readFile(file);
   // The best setting is slow, and only the first download needs it.
-  const params = { [constants.BROTLI_PARAM_QUALITY]: /\/(index|__)/.test(url) ? 11 : 9 };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: url.includes('/index-') ? 11 : 9 };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-expoExport('web', exported, process.argv.slice(2));
-await rm(webDir, { recursive: true, force: true });
-await cp(exported, webDir, { recursive: true });
+await bundleApp(webDir, process.argv.includes('--source-maps'));
 await inlineStyles(await writeFonts(webDir));
 await linkPreview().jpeg({ quality: 85 }).toFile(join(webDir, 'link-preview.jpg'));
 await build({

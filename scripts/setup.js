@@ -34,11 +34,7 @@ whenChanged('node_modules/.installed', ['package-lock.json'], justInstalled ? ()
 
 const shared = ['package-lock.json', 'contract/src', 'scripts'];
 const appConfig = readdirSync('app')
-  .filter((file) => /\.(js|ts|json)$/.test(file))
+  .filter((file) => /\.(js|tsx?|json|html)$/.test(file))
   .map((file) => `app/${file}`);
 whenChanged('dist/.server-built', [...shared, 'server/src'], run('npm run build:server'));
-whenChanged(
-  'dist/.web-built',
-  [...shared, ...appConfig, 'app/src', 'app/public', 'app/assets'],
-  run('npm run build:web'),
-);
+whenChanged('dist/.web-built', [...shared, ...appConfig, 'app/src', 'app/assets'], run('npm run build:web'));

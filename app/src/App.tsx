@@ -1,8 +1,9 @@
 import './theme/global.css';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { Dimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { useLiveUpdates } from './api/live';
 import { QueryScope } from './api/QueryScope';
 import { useGuestView } from './api/wedding';
@@ -20,7 +21,16 @@ import { openInvite, useInviteLink } from './store/inviteLink';
 import { useIdentity } from './store/session';
 import { paperTheme } from './theme/libraryThemes';
 
-const started = Promise.allSettled([startPlatform(), startTranslations(), watchInviteLinks(openInvite)]);
+const useStarted = create(() => false);
+void Promise.allSettled([startPlatform(), startTranslations(), watchInviteLinks(openInvite)]).then(() =>
+  useStarted.setState(true),
+);
+
+// A browser's are unknown at first, and the provider would draw nothing until it had measured them.
+const firstMetrics = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 /** What runs for the signed-in identity, whichever screen is open. */
 function BackgroundWork() {
@@ -37,7 +47,7 @@ function CurrentIdentity() {
   const identity = useIdentity();
   if (useInviteLink((link) => link.opening)) return <OpeningInvite />;
   return (
-    <QueryScope key={identity} identity={identity}>
+    <QueryScope>
       <PaperProvider theme={paperTheme}>
         <SessionStack />
         {identity && <BackgroundWork />}
@@ -47,11 +57,9 @@ function CurrentIdentity() {
 }
 
 export function App() {
-  const [ready, setReady] = useState(false);
-  useEffect(() => void started.then(() => setReady(true)), []);
-  if (!ready) return null;
+  if (!useStarted()) return null;
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={firstMetrics}>
       <StatusBar style="dark" />
       <CrashBoundary>
         <CurrentIdentity />

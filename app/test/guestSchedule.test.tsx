@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitForElementToBeRemoved, within } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import Constants from 'expo-constants';
@@ -8,7 +9,7 @@ import { Marker } from 'react-native-maps';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import { http } from '../src/api/client';
-import { QueryScope } from '../src/api/QueryScope';
+import { createClient } from '../src/api/queryClient';
 import { SessionStack } from '../src/navigation/SessionStack';
 import { mapsLink } from '../src/services/mapsLink';
 import { VenueMap } from '../src/services/VenueMap';
@@ -100,9 +101,9 @@ async function openHome() {
   const frame = { x: 0, y: 0, width: 390, height: 844 };
   render(
     <SafeAreaProvider initialMetrics={{ frame, insets: { top: 47, bottom: 34, left: 0, right: 0 } }}>
-      <QueryScope identity={null}>
+      <QueryClientProvider client={createClient()}>
         <SessionStack />
-      </QueryScope>
+      </QueryClientProvider>
     </SafeAreaProvider>,
   );
   await screen.findByText('Next function');

@@ -7,14 +7,12 @@ import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { Wedding } from '@wedding/contract/schemas/weddings';
 import { InviteCard } from '../src/components/invites/InviteCard';
 import { useCardImage } from '../src/hooks/useCardImage';
-import { addText } from '../src/i18n';
-import { deferredText } from '../src/i18n/deferredText';
+import '../src/i18n/deferredText';
 import { invitationFor, type Invitation, type Invitee } from '../src/utils/invitation';
 import { inviteMessage, reminderMessage } from '../src/utils/inviteMessage';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
-addText(deferredText);
 configure({ asyncUtilTimeout: 20_000 });
 
 const inviteUrl = 'https://w.example/i/abc#K7PM2XQD';

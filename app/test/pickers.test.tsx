@@ -3,10 +3,7 @@ import { useForm } from 'react-hook-form';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { FormDate } from '../src/components/forms/FormDate';
 import { FormTime } from '../src/components/forms/FormTime';
-import { addText } from '../src/i18n';
-import { deferredText } from '../src/i18n/deferredText';
-
-addText(deferredText);
+import '../src/i18n/deferredText';
 
 function Pickers() {
   const { control } = useForm({ defaultValues: { day: '', clock: '' } });

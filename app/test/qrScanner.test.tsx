@@ -5,8 +5,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { Linking } from 'react-native';
 import { QrScanner } from '../src/components/weddingDay/QrScanner';
 import { useScanOnce } from '../src/hooks/useScanOnce';
-import { addText } from '../src/i18n';
-import { deferredText } from '../src/i18n/deferredText';
+import '../src/i18n/deferredText';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn(() => true) }));
 jest.mock('expo-camera', () => ({
@@ -14,7 +13,6 @@ jest.mock('expo-camera', () => ({
   PermissionStatus: { UNDETERMINED: 'undetermined' },
   useCameraPermissions: jest.fn(),
 }));
-addText(deferredText);
 
 describe('sightings', () => {
   const settle = () => jest.advanceTimersByTimeAsync(300);

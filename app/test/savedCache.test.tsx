@@ -18,8 +18,8 @@ const useLongFeed = () =>
 
 test('only the start of a long feed is kept on the device', async () => {
   beginGuestSession({ token: 'asha-token', guestId: 'asha', weddingId: 'w1', code: 'K7PM2XQD' });
-  const { result } = renderHook(useLongFeed, { wrapper: (props) => <QueryScope identity={identity} {...props} /> });
-  await waitFor(() => expect(result.current.data?.pages).toHaveLength(1));
+  const { result } = renderHook(useLongFeed, { wrapper: QueryScope });
+  await waitFor(() => expect(result.current?.data?.pages).toHaveLength(1));
   for (let page = 2; page <= 6; page++) await act(() => result.current.fetchNextPage());
   await waitFor(() => expect(result.current.data?.pages).toHaveLength(6));
 

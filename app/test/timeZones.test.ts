@@ -1,8 +1,5 @@
-import { addText } from '../src/i18n';
-import { deferredText } from '../src/i18n/deferredText';
+import '../src/i18n/deferredText';
 import { findTimeZones } from '../src/i18n/timeZones';
-
-addText(deferredText);
 
 test('every listed zone is one that Node, and so the server, knows', () => {
   const zones = findTimeZones('');

@@ -16,8 +16,6 @@ import { FailedState } from '../src/components/ui/States';
 import { pushedRoutes, type PushedParams } from '../src/navigation/routes';
 import { guestTabs, hostTabs } from '../src/navigation/Tabs';
 import type { ScreenAudience } from '../src/navigation/types';
-// Compiled ahead, since with a cold cache that takes longer than a screen is given to appear.
-import '../src/screens/deferred';
 import { palette } from '../src/theme/tokens';
 import { startDemoServer } from './support/demoServer';
 import { loadNativeStyles } from './support/nativeStyles';
@@ -39,6 +37,8 @@ const complaints: string[] = [];
 
 beforeAll(async () => {
   process.env.EXPO_PUBLIC_SERVER_URL = await server.printed(/Listening at (\S+)\n/);
+  // Compiled ahead, since with a cold cache that takes longer than a screen is given to appear.
+  for (const { screen } of [...guestTabs, ...hostTabs, ...Object.values(pushedRoutes)]) await screen.preload?.();
   // NativeWind reports a class that forces a remount through `log`.
   for (const level of ['error', 'warn', 'log'] as const) {
     jest.spyOn(console, level).mockImplementation((...parts) => void complaints.push(format(...parts)));

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import subsetFont from 'subset-font';
 import { fontNames } from '../../app/src/theme/tokens';
+import { iconsInUse, vectorIcons } from './icons';
 
 const require = createRequire(import.meta.url);
-const vectorIcons = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
 const characters = (...ranges: [number, number][]) =>
   ranges
@@ -18,14 +18,6 @@ const latin = characters([0x20, 0x17f], punctuation);
 const names = characters([0x20, 0x7a], [0xc0, 0xff], [0x2019, 0x2019]) + 'ĀāĪīŪūŚś';
 const devanagari = characters([0x20, 0x7e], [0xb7, 0xb7], [0x900, 0x97f], punctuation);
 
-async function iconsInUse(): Promise<string> {
-  const glyphs = require(`${vectorIcons}/glyphmaps/Ionicons.json`) as Record<string, number>;
-  const files = (await readdir('app/src', { recursive: true })).filter((file) => /\.tsx?$/.test(file));
-  const source = (await Promise.all(files.map((file) => readFile(join('app/src', file), 'utf8')))).join();
-  const quoted = new Set(source.match(/(?<=['"])[a-z-]+(?=['"])/g));
-  return String.fromCodePoint(...Object.entries(glyphs).flatMap(([name, glyph]) => (quoted.has(name) ? [glyph] : [])));
-}
-
 /** Writes each font cut down to what the app can show, and returns the CSS that declares them. */
 export async function writeFonts(webDir: string): Promise<string> {
   const google = '@expo-google-fonts';
@@ -34,7 +26,7 @@ export async function writeFonts(webDir: string): Promise<string> {
     [fontNames.couple, `${google}/playfair-display/700Bold_Italic/PlayfairDisplay_700Bold_Italic.ttf`, names],
     [fontNames.serifHindi, `${google}/noto-serif-devanagari/400Regular/NotoSerifDevanagari_400Regular.ttf`, devanagari],
     [fontNames.coupleHindi, `${google}/noto-serif-devanagari/700Bold/NotoSerifDevanagari_700Bold.ttf`, devanagari],
-    [fontNames.icons, `${vectorIcons}/Fonts/Ionicons.ttf`, await iconsInUse()],
+    [fontNames.icons, `${vectorIcons}/Fonts/Ionicons.ttf`, String.fromCodePoint(...Object.values(await iconsInUse()))],
   ] as const;
   await mkdir(join(webDir, 'fonts'), { recursive: true });
   let css = '';

@@ -10,7 +10,10 @@ body { overflow: hidden; background: ${palette.page} }
 const capture = 'img { display: inline-block }';
 
 // Tabs that were opened earlier stay in the page. This keeps them from being painted, or reached by the Tab key.
-const backgroundTabs = '[aria-hidden="true"] [role="main"] { content-visibility: hidden }';
+// A tab's change of pointer-events stops at its edge, or every element in it would be restyled.
+const backgroundTabs = `
+[aria-hidden="true"] [role="main"] { content-visibility: hidden }
+[role="main"] { pointer-events: auto }`;
 
 const firstPaint = `
 #first-paint {

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import type { Announcement } from '@wedding/contract/schemas/announcements';
 import { useAnnouncements } from '../api/announcements';
 
@@ -16,9 +16,10 @@ export function useUnreadAnnouncements(): number {
 /** Counts these as read while the calling screen is in front. */
 export function useMarkAnnouncementsRead(shown: Announcement[] | undefined): void {
   const client = useQueryClient();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    const ids = shown?.map(({ id }) => id);
-    if (isFocused && ids) client.setQueryData(queryKey, ids);
-  }, [client, isFocused, shown]);
+  useFocusEffect(
+    useCallback(() => {
+      const ids = shown?.map(({ id }) => id);
+      if (ids) client.setQueryData(queryKey, ids);
+    }, [client, shown]),
+  );
 }

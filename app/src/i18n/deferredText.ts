@@ -1,3 +1,4 @@
+import { addText } from '.';
 import settingsEn from './locales/en/settings.json';
 import settingsHi from './locales/hi/settings.json';
 import hostEn from './locales/en/host.json';
@@ -13,11 +14,12 @@ import weddingDayHi from './locales/hi/weddingDay.json';
 import momentsEn from './locales/en/moments.json';
 import momentsHi from './locales/hi/moments.json';
 
-/** The text that arrives with the deferred screens. */
+/** The text of the deferred screens. Importing this file adds it. */
 export const deferredText = {
   en: [settingsEn, hostEn, guestsEn, invitesEn, importEn, weddingDayEn, momentsEn],
   hi: [settingsHi, hostHi, guestsHi, invitesHi, importHi, weddingDayHi, momentsHi],
 };
+addText(deferredText);
 
 export type DeferredText = typeof settingsEn &
   typeof hostEn &

@@ -6,9 +6,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { usePrefetchQuery } from '@tanstack/react-query';
 import { useState, type FunctionComponent } from 'react';
-import { eventsQuery, guestViewQuery } from '../api/wedding';
 import { WelcomeScreen } from '../screens/entry/WelcomeScreen';
 import { usesAddressBar } from '../services/address';
 import { uncoverApp } from '../services/startPlatform';
@@ -17,9 +15,11 @@ import { useSession, type Sessions } from '../store/session';
 import { navigationTheme } from '../theme/libraryThemes';
 import { pushedRoutes } from './routes';
 import { guestTabs, GuestTabs, hostTabs, HostTabs } from './Tabs';
-import type { ScreenAudience, StackParams } from './types';
+import type { RouteEntry, ScreenAudience, StackParams, TabEntry } from './types';
 
 type AnyRoutes = Record<string, NavigatorScreenParams<ParamListBase> | undefined>;
+
+const preloadGapMs = 500;
 
 const Stack = createNativeStackNavigator();
 
@@ -27,15 +27,23 @@ interface Start {
   name: keyof StackParams;
   screen: FunctionComponent<never>;
   audiences: ScreenAudience[];
-  tabs?: typeof guestTabs;
+  tabs?: TabEntry[];
+  /** Downloaded once the first screen is up. */
+  next?: Pick<RouteEntry, 'screen'>[];
 }
 
 function startFor({ role, host }: Sessions): Start {
   if (role === 'guest')
-    return { name: 'GuestTabs', screen: GuestTabs, tabs: guestTabs, audiences: ['signedIn', 'guest'] };
+    return {
+      name: 'GuestTabs',
+      screen: GuestTabs,
+      tabs: guestTabs,
+      next: [pushedRoutes.MyQr],
+      audiences: ['signedIn', 'guest'],
+    };
   if (role !== 'host') return { name: 'Welcome', screen: WelcomeScreen, audiences: [] };
   return host?.weddingId
-    ? { name: 'HostTabs', screen: HostTabs, tabs: hostTabs, audiences: ['signedIn', 'account', 'host'] }
+    ? { name: 'HostTabs', screen: HostTabs, tabs: hostTabs, next: hostTabs, audiences: ['signedIn', 'account', 'host'] }
     : { name: 'CreateWedding', screen: pushedRoutes.CreateWedding.screen, audiences: ['signedIn', 'account'] };
 }
 
@@ -57,11 +65,12 @@ function layOut(sessions: Sessions) {
   return { start, pushed, linking };
 }
 
-/** Asks for Home's data before the screens are drawn, so that the wait and the work overlap. */
-function GuestHeadStart() {
-  usePrefetchQuery(guestViewQuery);
-  usePrefetchQuery(eventsQuery);
-  return null;
+/** Leaves room for the first screen's own data, and for taps in between. */
+async function preloadInTurn(routes: Start['next'] = []): Promise<void> {
+  for (const { screen } of routes) {
+    await new Promise((resolve) => setTimeout(resolve, preloadGapMs));
+    await screen.preload?.();
+  }
 }
 
 /** The screens of whoever is signed in. It is mounted anew for each identity. */
@@ -70,6 +79,7 @@ export function SessionStack() {
   const navigation = useNavigationContainerRef<AnyRoutes>();
   const onReady = () => {
     uncoverApp();
+    void preloadInTurn(start.next);
     if (useSession.getState().inviteEnded || useInviteLink.getState().refused) navigation.navigate('EnterCode');
   };
   return (
@@ -80,7 +90,6 @@ export function SessionStack() {
       onReady={onReady}
       documentTitle={{ formatter: (options) => [options?.title, 'Wedding Companion'].filter(Boolean).join(' · ') }}
     >
-      {start.name === 'GuestTabs' && <GuestHeadStart />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {[[start.name, start] as const, ...pushed].map(([name, { screen }]) => (
           <Stack.Screen key={name} name={name} component={screen as FunctionComponent} />

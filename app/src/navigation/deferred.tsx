@@ -1,34 +1,49 @@
+import { reloadAppAsync } from 'expo';
 import { useEffect, type FunctionComponent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { Unreachable } from '../api/failure';
+import { read } from '../api/client';
 import { Screen } from '../components/layout/Screen';
-import { FailedState, LoadingState } from '../components/ui/States';
+import { EmptyState, LoadingState } from '../components/ui/States';
 import { reportCrash } from '../services/crashReports';
+import { notifyFailure } from '../store/feedback';
 
-type Chunk = typeof import('../screens/deferred');
-
-const useChunk = create<{ chunk?: Chunk; failed: boolean }>(() => ({ failed: false }));
-
-/** Downloads the rest of the app. Resolves to nothing if that fails. */
-export async function loadDeferred(): Promise<Chunk | undefined> {
-  useChunk.setState({ failed: false });
-  const chunk = await import('../screens/deferred').catch((error: Error) => void reportCrash(error));
-  useChunk.setState({ chunk, failed: !chunk });
-  return chunk;
-}
+/** A browser remembers a failed import, and after an upgrade the old file is gone, so only a fresh start helps. */
+const restartIfOnline = () => read('/health').then(() => reloadAppAsync(), notifyFailure);
 
 function Pending({ failed }: { failed: boolean }) {
-  useEffect(() => void loadDeferred(), []);
+  const { t } = useTranslation();
+  const action = { label: t('common.retry'), onPress: restartIfOnline };
   return (
-    <Screen>{failed ? <FailedState error={new Unreachable()} onRetry={loadDeferred} /> : <LoadingState />}</Screen>
+    <Screen>
+      {failed ? (
+        <EmptyState icon="cloud-offline-outline" message={t('common.screenMissing')} action={action} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
   );
 }
 
-/** A screen from outside the first download. React.lazy would hold it back 300 ms, and can't retry. */
-export function deferred(name: Extract<keyof Chunk, `${string}Screen`>): FunctionComponent {
-  return function DeferredScreen(props) {
-    const { chunk, failed } = useChunk();
-    const Loaded = chunk?.[name] as FunctionComponent | undefined;
+/** A screen from outside the first download. React.lazy would hold it back for 300 ms. */
+export function deferred<Props extends object>(download: () => Promise<{ default: FunctionComponent<Props> }>) {
+  const useDownload = create<{ Loaded?: FunctionComponent<Props>; failed: boolean }>(() => ({ failed: false }));
+
+  const preload = () =>
+    Promise.all([download(), import('../i18n/deferredText')]).then(
+      ([screen]) => useDownload.setState({ Loaded: screen.default }),
+      (error: Error) => {
+        reportCrash(error);
+        useDownload.setState({ failed: true });
+      },
+    );
+
+  function DeferredScreen(props: Props) {
+    const { Loaded, failed } = useDownload();
+    useEffect(() => {
+      if (!Loaded) void preload();
+    }, [Loaded]);
     return Loaded ? <Loaded {...props} /> : <Pending failed={failed} />;
-  };
+  }
+  return Object.assign(DeferredScreen, { preload });
 }

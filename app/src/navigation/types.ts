@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FunctionComponent } from 'react';
+import type { IconName } from '../components/ui/Icon';
 import type { PushedParams } from './routes';
 
 export type GuestTabParams = Record<'Home' | 'Schedule' | 'Moments' | 'Updates' | 'Settings', undefined>;
@@ -17,11 +18,22 @@ export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps
 /** `host` has a wedding open; `account` is any signed-in host. */
 export type ScreenAudience = 'anyone' | 'signedIn' | 'guest' | 'account' | 'host';
 
+/** Those that `deferred` makes can be downloaded ahead. */
+type AppScreen<Props = object> = FunctionComponent<Props> & { preload?: () => Promise<void> };
+
 export interface RouteEntry {
   for: ScreenAudience;
   /** Under /app/ in a browser, where parameters show in the address: pass ids, never a name or a code. */
   path: string;
-  screen: FunctionComponent<never>;
+  screen: AppScreen<never>;
+}
+
+export interface TabEntry {
+  name: keyof GuestTabParams | keyof HostTabParams;
+  path: string;
+  icons: [idle: IconName, active: IconName];
+  screen: AppScreen;
+  useBadge?: () => number;
 }
 
 export type RouteTable<Params> = Record<keyof Params, RouteEntry>;

@@ -3,3 +3,6 @@
 export const notificationPermission = () => Promise.resolve('refused');
 export const askToNotify = notificationPermission;
 export const onNotificationTap = () => () => undefined;
+
+const neverCalled = () => undefined;
+export { neverCalled as pushDevice, neverCalled as showNotification };

@@ -1,4 +1,4 @@
-import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
+import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 /** expo-camera's decoder would otherwise fetch its WebAssembly from a public CDN. */
 export async function loadQrDecoder(): Promise<void> {

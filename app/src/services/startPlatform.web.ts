@@ -1,8 +1,13 @@
+import { fontNames } from '../theme/tokens';
+
 // Saving the app for offline use downloads all of it, so that waits until the first screen has had the network.
 const saveForOfflineAfterMs = 3000;
 
-/** The page declares the fonts, and TanStack Query follows the browser's focus and network by itself. */
-export const startPlatform = (): Promise<void> => Promise.resolve();
+/** Fetches the first screen's fonts while the network is idle. Nothing waits for them. */
+export function startPlatform(): Promise<void> {
+  for (const name of [fontNames.icons, fontNames.serif]) document.fonts.load(`1rem ${name}`).catch(() => undefined);
+  return Promise.resolve();
+}
 
 /** Tells screen readers which language to speak. */
 export function showLanguage(language: string): void {

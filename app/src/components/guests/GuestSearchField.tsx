@@ -2,9 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../forms/TextField';
 
-const settleMs = 60;
-
-/** A key redraws only this field. The list follows a moment later, so typing never waits for rows. */
+/** A key redraws only this field. The list follows once the letter has been painted. */
 export function GuestSearchField({ search, onSearch }: { search: string; onSearch: (search: string) => void }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
@@ -14,7 +12,7 @@ export function GuestSearchField({ search, onSearch }: { search: string; onSearc
   });
   useEffect(() => {
     if (typed === null) return;
-    const timer = setTimeout(() => settle(typed), settleMs);
+    const timer = setTimeout(() => settle(typed));
     return () => clearTimeout(timer);
   }, [typed]);
   return <SearchField label={t('guestFilter.search')} value={typed ?? search} onChangeText={setTyped} />;

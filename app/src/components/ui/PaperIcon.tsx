@@ -18,7 +18,7 @@ const iconForPaperName: Record<string, IconName> = {
   'pencil-outline': 'create-outline',
 };
 
-/** Metro hands this to Paper in place of its Material icon font. */
+/** Both bundlers hand this to Paper in place of its Material icon font. */
 export default function PaperIcon({ name, size, color }: { name: string; size: number; color: string }) {
   return <Icon name={iconForPaperName[name] ?? 'ellipse-outline'} size={size} color={color} />;
 }

@@ -11,7 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Txt } from '../../components/ui/Txt';
 import { describeFailure } from '../../i18n/describeFailure';
 
-export function HostSignInScreen() {
+export default function HostSignInScreen() {
   const { t } = useTranslation();
   const [countryCode, setCountryCode] = useState('+91');
   const [number, setNumber] = useState('');

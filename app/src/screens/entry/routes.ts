@@ -9,5 +9,5 @@ export type EntryParams = {
 
 export const entryRoutes: RouteTable<EntryParams> = {
   EnterCode: { for: 'anyone', path: 'code', screen: EnterCodeScreen },
-  HostSignIn: { for: 'anyone', path: 'host-sign-in', screen: deferred('HostSignInScreen') },
+  HostSignIn: { for: 'anyone', path: 'host-sign-in', screen: deferred(() => import('./HostSignInScreen')) },
 };

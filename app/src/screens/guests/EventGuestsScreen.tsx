@@ -108,7 +108,7 @@ function EventGuests({ event, events, guests, onRefresh }: Props) {
   );
 }
 
-export function EventGuestsScreen({ route }: ScreenProps<'EventGuests'>) {
+export default function EventGuestsScreen({ route }: ScreenProps<'EventGuests'>) {
   const { t } = useTranslation();
   const events = useEvents();
   const guests = useGuests();

@@ -49,7 +49,7 @@ function GuestDetails({ guest, onEdit }: { guest: Guest; onEdit: () => void }) {
   );
 }
 
-export function GuestDetailScreen({ route, navigation }: ScreenProps<'GuestDetail'>) {
+export default function GuestDetailScreen({ route, navigation }: ScreenProps<'GuestDetail'>) {
   const { t } = useTranslation();
   const { guestId } = route.params;
   const query = useGuest(guestId);

@@ -122,7 +122,7 @@ function EditGuest({ guestId, events }: { guestId: string; events: WeddingEvent[
   );
 }
 
-export function GuestEditorScreen({ route }: ScreenProps<'GuestEditor'>) {
+export default function GuestEditorScreen({ route }: ScreenProps<'GuestEditor'>) {
   const guestId = route.params?.guestId;
   const events = useEvents();
   if (events.data)

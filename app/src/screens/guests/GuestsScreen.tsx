@@ -29,7 +29,7 @@ const wideFrom = 900;
 const tallFrom = 660;
 const noEvents: WeddingEvent[] = [];
 
-export function GuestsScreen() {
+export default function GuestsScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();

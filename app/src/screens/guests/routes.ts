@@ -8,7 +8,7 @@ export type GuestsParams = {
 };
 
 export const guestsRoutes: RouteTable<GuestsParams> = {
-  GuestDetail: { for: 'host', path: 'guest/:guestId', screen: deferred('GuestDetailScreen') },
-  GuestEditor: { for: 'host', path: 'edit-guest', screen: deferred('GuestEditorScreen') },
-  EventGuests: { for: 'host', path: 'event-guests/:eventId', screen: deferred('EventGuestsScreen') },
+  GuestDetail: { for: 'host', path: 'guest/:guestId', screen: deferred(() => import('./GuestDetailScreen')) },
+  GuestEditor: { for: 'host', path: 'edit-guest', screen: deferred(() => import('./GuestEditorScreen')) },
+  EventGuests: { for: 'host', path: 'event-guests/:eventId', screen: deferred(() => import('./EventGuestsScreen')) },
 };

@@ -65,7 +65,7 @@ function Account() {
   );
 }
 
-export function CreateWeddingScreen() {
+export default function CreateWeddingScreen() {
   const { t } = useTranslation();
   const isFirstScreen = useSession(({ host }) => !host?.weddingId);
   const form = useServerForm<WeddingBasics, Wedding>({

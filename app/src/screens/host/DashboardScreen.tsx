@@ -11,6 +11,7 @@ import { NextStep } from '../../components/host/NextStep';
 import { WaitingTiles } from '../../components/host/WaitingTiles';
 import { WeddingHero } from '../../components/host/WeddingHero';
 import { Screen } from '../../components/layout/Screen';
+import { Unhurried } from '../../components/layout/Unhurried';
 import { DepartureNotices } from '../../components/moments/DepartureNotices';
 import { Button } from '../../components/ui/Button';
 import { RoundButton } from '../../components/ui/RoundButton';
@@ -49,18 +50,20 @@ function Overview({ wedding, events, dashboard }: { wedding: Wedding; events: We
       )}
       <WaitingTiles dashboard={dashboard} />
       {hasGuests && events.length > 0 && <SectionTitle>{t('dashboard.replies')}</SectionTitle>}
-      {hasGuests &&
-        events.map((event) => {
-          const tally = dashboard.events.find(({ eventId }) => eventId === event.id);
-          return (
-            tally && <EventTallyCard key={event.id} event={event} tally={tally} mealChoices={wedding.mealChoices} />
-          );
-        })}
+      <Unhurried>
+        {hasGuests &&
+          events.map((event) => {
+            const tally = dashboard.events.find(({ eventId }) => eventId === event.id);
+            return (
+              tally && <EventTallyCard key={event.id} event={event} tally={tally} mealChoices={wedding.mealChoices} />
+            );
+          })}
+      </Unhurried>
     </>
   );
 }
 
-export function DashboardScreen() {
+export default function DashboardScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const overview = allQueries({ wedding: useHostedWedding(), events: useEvents(), dashboard: useDashboard() });

@@ -104,7 +104,7 @@ function EventForm({ route, navigation, wedding, events }: Props & { wedding: We
   );
 }
 
-export function EventEditorScreen(props: Props) {
+export default function EventEditorScreen(props: Props) {
   const needed = allQueries({ wedding: useHostedWedding(), events: useEvents() });
   if (needed.data) return <EventForm {...props} {...needed.data} />;
   return (

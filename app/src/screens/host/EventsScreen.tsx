@@ -13,7 +13,7 @@ import { useLanguage } from '../../i18n';
 import { formatDay } from '../../i18n/dates';
 import { groupByDay } from '../../utils/guestSchedule';
 
-export function EventsScreen() {
+export default function EventsScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
   const { navigate } = useNavigation();

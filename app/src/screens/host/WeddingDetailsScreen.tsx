@@ -87,7 +87,7 @@ function DetailsForm({ wedding, events }: { wedding: HostedWedding; events: Wedd
   );
 }
 
-export function WeddingDetailsScreen() {
+export default function WeddingDetailsScreen() {
   const { t } = useTranslation();
   const needed = allQueries({ wedding: useHostedWedding(), events: useEvents() });
   if (needed.data) return <DetailsForm {...needed.data} />;

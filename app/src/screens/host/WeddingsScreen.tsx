@@ -6,7 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState, Loaded } from '../../components/ui/States';
 
-export function WeddingsScreen() {
+export default function WeddingsScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const query = useWeddingsToOpen();

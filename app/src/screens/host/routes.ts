@@ -9,8 +9,8 @@ export type HostParams = {
 };
 
 export const hostRoutes: RouteTable<HostParams> = {
-  EventEditor: { for: 'host', path: 'edit-event', screen: deferred('EventEditorScreen') },
-  CreateWedding: { for: 'account', path: 'new-wedding', screen: deferred('CreateWeddingScreen') },
-  Weddings: { for: 'account', path: 'weddings', screen: deferred('WeddingsScreen') },
-  WeddingDetails: { for: 'host', path: 'wedding-details', screen: deferred('WeddingDetailsScreen') },
+  EventEditor: { for: 'host', path: 'edit-event', screen: deferred(() => import('./EventEditorScreen')) },
+  CreateWedding: { for: 'account', path: 'new-wedding', screen: deferred(() => import('./CreateWeddingScreen')) },
+  Weddings: { for: 'account', path: 'weddings', screen: deferred(() => import('./WeddingsScreen')) },
+  WeddingDetails: { for: 'host', path: 'wedding-details', screen: deferred(() => import('./WeddingDetailsScreen')) },
 };

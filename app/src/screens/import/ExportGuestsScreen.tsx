@@ -15,7 +15,7 @@ const contents = [
   ['meals', 'restaurant-outline'],
 ] as const;
 
-export function ExportGuestsScreen() {
+export default function ExportGuestsScreen() {
   const { t } = useTranslation();
   const [codes, setCodes] = useState(false);
   const download = useGuestExport();

@@ -13,7 +13,7 @@ type Step =
   | { at: 'saved'; counts: ActionCounts };
 
 /** One route, since a file can't be a route's parameter. Back goes a step back. */
-export function ImportGuestsScreen() {
+export default function ImportGuestsScreen() {
   const [step, setStep] = useState<Step>({ at: 'source' });
   // Kept here, so that going back from the preview loses neither.
   const [pasted, setPasted] = useState('');

@@ -7,6 +7,6 @@ export type ImportParams = {
 };
 
 export const importRoutes: RouteTable<ImportParams> = {
-  ImportGuests: { for: 'host', path: 'import', screen: deferred('ImportGuestsScreen') },
-  ExportGuests: { for: 'host', path: 'export', screen: deferred('ExportGuestsScreen') },
+  ImportGuests: { for: 'host', path: 'import', screen: deferred(() => import('./ImportGuestsScreen')) },
+  ExportGuests: { for: 'host', path: 'export', screen: deferred(() => import('./ExportGuestsScreen')) },
 };

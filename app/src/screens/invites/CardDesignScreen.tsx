@@ -112,6 +112,6 @@ function CardDesignForm({ wedding, events, guests }: InviteSources) {
   );
 }
 
-export function CardDesignScreen() {
+export default function CardDesignScreen() {
   return <InviteData>{(sources) => <CardDesignForm {...sources} />}</InviteData>;
 }

@@ -10,7 +10,7 @@ import { useLanguage } from '../../i18n';
 import { formatMoment } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/types';
 
-export function SendInviteScreen({ route, navigation }: ScreenProps<'SendInvite'>) {
+export default function SendInviteScreen({ route, navigation }: ScreenProps<'SendInvite'>) {
   const { t } = useTranslation();
   const language = useLanguage();
   const sending = useSending('invite');

@@ -113,7 +113,7 @@ function Queue({ purpose, guests, ...sources }: InviteSources & { purpose: Purpo
   );
 }
 
-export function SendQueueScreen({ route }: ScreenProps<'SendQueue'>) {
+export default function SendQueueScreen({ route }: ScreenProps<'SendQueue'>) {
   // In a browser the purpose comes from the address, which can say anything.
   const purpose = route.params.purpose === 'remind' ? 'remind' : 'invite';
   return <InviteData>{(sources) => <Queue key={purpose} purpose={purpose} {...sources} />}</InviteData>;

@@ -8,7 +8,7 @@ export type InvitesParams = {
 };
 
 export const invitesRoutes: RouteTable<InvitesParams> = {
-  SendInvite: { for: 'host', path: 'send/:guestId', screen: deferred('SendInviteScreen') },
-  SendQueue: { for: 'host', path: 'send-next/:purpose', screen: deferred('SendQueueScreen') },
-  CardDesign: { for: 'host', path: 'card', screen: deferred('CardDesignScreen') },
+  SendInvite: { for: 'host', path: 'send/:guestId', screen: deferred(() => import('./SendInviteScreen')) },
+  SendQueue: { for: 'host', path: 'send-next/:purpose', screen: deferred(() => import('./SendQueueScreen')) },
+  CardDesign: { for: 'host', path: 'card', screen: deferred(() => import('./CardDesignScreen')) },
 };

@@ -97,7 +97,7 @@ function CircleControls({ circle }: { circle: HostCircle }) {
   );
 }
 
-export function CircleAdminScreen({ route }: ScreenProps<'CircleAdmin'>) {
+export default function CircleAdminScreen({ route }: ScreenProps<'CircleAdmin'>) {
   const { t } = useTranslation();
   const circles = useCircles<HostCircle>();
   const circle = circles.data?.find(({ id }) => id === route.params.circleId);

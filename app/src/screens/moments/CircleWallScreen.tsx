@@ -3,7 +3,7 @@ import { useCircles } from '../../api/circles';
 import { Wall } from '../../components/moments/Wall';
 import type { ScreenProps } from '../../navigation/types';
 
-export function CircleWallScreen({ route }: ScreenProps<'CircleWall'>) {
+export default function CircleWallScreen({ route }: ScreenProps<'CircleWall'>) {
   const { t } = useTranslation();
   const { circleId } = route.params;
   const circle = useCircles().data?.find(({ id }) => id === circleId);

@@ -11,7 +11,7 @@ import { EmptyState, Loaded } from '../../components/ui/States';
 import { useServerForm } from '../../hooks/useServerForm';
 import type { ScreenProps } from '../../navigation/types';
 
-export function CirclesAdminScreen({ navigation }: ScreenProps<'CirclesAdmin'>) {
+export default function CirclesAdminScreen({ navigation }: ScreenProps<'CirclesAdmin'>) {
   const { t } = useTranslation();
   const circles = useCircles<HostCircle>();
   const open = ({ id }: HostCircle) => navigation.navigate('CircleAdmin', { circleId: id });

@@ -78,7 +78,7 @@ function CircleLists({ circles, onOpen }: { circles: GuestCircle[]; onOpen: (cir
   );
 }
 
-export function CirclesScreen({ navigation }: ScreenProps<'Circles'>) {
+export default function CirclesScreen({ navigation }: ScreenProps<'Circles'>) {
   const { t } = useTranslation();
   const circles = useCircles<GuestCircle>();
   const join = useJoinCircle();

@@ -12,7 +12,7 @@ import { describeFailure } from '../../i18n/describeFailure';
 import { confirm, notify } from '../../store/feedback';
 import { useSession } from '../../store/session';
 
-export function DeleteDataScreen() {
+export default function DeleteDataScreen() {
   const { t } = useTranslation();
   const role = useSession((sessions) => sessions.role ?? 'guest');
   const weddings = useQuery({ ...hostedWeddingsQuery, enabled: role === 'host' }).data ?? [];

@@ -13,7 +13,7 @@ import { ChipChoice } from '../../components/ui/Chips';
 import { EmptyState } from '../../components/ui/States';
 import type { ScreenProps } from '../../navigation/types';
 
-export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
+export default function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
   const { t } = useTranslation();
   const wedding = useWedding();
   const [status, setStatus] = useState<MediaStatus>('pending');

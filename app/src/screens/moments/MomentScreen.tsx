@@ -14,7 +14,7 @@ import { Loaded, LoadingState } from '../../components/ui/States';
 import type { ScreenProps } from '../../navigation/types';
 
 /** The full-screen viewer. It closes when its item is deleted or can no longer be seen. */
-export function MomentScreen({ route, navigation }: ScreenProps<'Moment'>) {
+export default function MomentScreen({ route, navigation }: ScreenProps<'Moment'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const feed = useFeed(route.params);

@@ -5,7 +5,7 @@ import { PagedList } from '../../components/moments/PagedList';
 import { WishCard } from '../../components/moments/WishCard';
 import { EmptyState } from '../../components/ui/States';
 
-export function WishesInboxScreen() {
+export default function WishesInboxScreen() {
   const { t } = useTranslation();
   return (
     <Screen list title={t('more.WishesInbox')} subtitle={t('more.WishesInboxHint')}>

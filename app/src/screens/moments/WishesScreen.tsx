@@ -7,7 +7,7 @@ import { WishForm } from '../../components/moments/WishForm';
 import { SectionTitle } from '../../components/ui/Rows';
 import { EmptyState } from '../../components/ui/States';
 
-export function WishesScreen() {
+export default function WishesScreen() {
   const { t } = useTranslation();
   return (
     <Screen list title={t('more.WishesInbox')} subtitle={t('wishes.private')}>

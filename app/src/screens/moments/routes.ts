@@ -17,14 +17,14 @@ export type MomentsParams = {
 };
 
 export const momentsRoutes: RouteTable<MomentsParams> = {
-  Circles: { for: 'guest', path: 'circles', screen: deferred('CirclesScreen') },
-  Moment: { for: 'signedIn', path: 'moment/:id', screen: deferred('MomentScreen') },
-  CircleWall: { for: 'signedIn', path: 'circle/:circleId', screen: deferred('CircleWallScreen') },
-  CircleAdmin: { for: 'host', path: 'manage-circles/:circleId', screen: deferred('CircleAdminScreen') },
-  Wishes: { for: 'guest', path: 'wishes', screen: deferred('WishesScreen') },
-  HostMoments: { for: 'host', path: 'all-moments', screen: deferred('MomentsScreen') },
-  Moderation: { for: 'host', path: 'moderation', screen: deferred('ModerationScreen') },
-  CirclesAdmin: { for: 'host', path: 'manage-circles', screen: deferred('CirclesAdminScreen') },
-  WishesInbox: { for: 'host', path: 'wishes-inbox', screen: deferred('WishesInboxScreen') },
-  DeleteData: { for: 'signedIn', path: 'delete-my-data', screen: deferred('DeleteDataScreen') },
+  Circles: { for: 'guest', path: 'circles', screen: deferred(() => import('./CirclesScreen')) },
+  Moment: { for: 'signedIn', path: 'moment/:id', screen: deferred(() => import('./MomentScreen')) },
+  CircleWall: { for: 'signedIn', path: 'circle/:circleId', screen: deferred(() => import('./CircleWallScreen')) },
+  CircleAdmin: { for: 'host', path: 'manage-circles/:circleId', screen: deferred(() => import('./CircleAdminScreen')) },
+  Wishes: { for: 'guest', path: 'wishes', screen: deferred(() => import('./WishesScreen')) },
+  HostMoments: { for: 'host', path: 'all-moments', screen: deferred(() => import('./MomentsScreen')) },
+  Moderation: { for: 'host', path: 'moderation', screen: deferred(() => import('./ModerationScreen')) },
+  CirclesAdmin: { for: 'host', path: 'manage-circles', screen: deferred(() => import('./CirclesAdminScreen')) },
+  WishesInbox: { for: 'host', path: 'wishes-inbox', screen: deferred(() => import('./WishesInboxScreen')) },
+  DeleteData: { for: 'signedIn', path: 'delete-my-data', screen: deferred(() => import('./DeleteDataScreen')) },
 };

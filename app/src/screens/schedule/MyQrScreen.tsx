@@ -15,7 +15,7 @@ const garland = toran(350, 4);
 const largestCode = 260;
 const roomAroundCode = 96;
 
-export function MyQrScreen() {
+export default function MyQrScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
   const size = Math.min(largestCode, useWindowDimensions().width - roomAroundCode);

@@ -1,6 +1,6 @@
+import { deferred } from '../../navigation/deferred';
 import type { RouteTable } from '../../navigation/types';
 import { EventDetailScreen } from './EventDetailScreen';
-import { MyQrScreen } from './MyQrScreen';
 
 export type ScheduleParams = {
   EventDetail: { eventId: string };
@@ -9,5 +9,5 @@ export type ScheduleParams = {
 
 export const scheduleRoutes: RouteTable<ScheduleParams> = {
   EventDetail: { for: 'guest', path: 'event/:eventId', screen: EventDetailScreen },
-  MyQr: { for: 'guest', path: 'my-qr', screen: MyQrScreen },
+  MyQr: { for: 'guest', path: 'my-qr', screen: deferred(() => import('./MyQrScreen')) },
 };

@@ -32,7 +32,7 @@ const sections = [
   },
 ] as const;
 
-export function MoreScreen() {
+export default function MoreScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const language = useLanguage();

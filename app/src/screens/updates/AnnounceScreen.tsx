@@ -41,7 +41,7 @@ function Composer() {
   );
 }
 
-export function AnnounceScreen() {
+export default function AnnounceScreen() {
   const { t } = useTranslation();
   const announcements = useAnnouncements();
   return (

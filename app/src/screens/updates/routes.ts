@@ -6,5 +6,5 @@ export type UpdatesParams = {
 };
 
 export const updatesRoutes: RouteTable<UpdatesParams> = {
-  Announce: { for: 'host', path: 'announce', screen: deferred('AnnounceScreen') },
+  Announce: { for: 'host', path: 'announce', screen: deferred(() => import('./AnnounceScreen')) },
 };

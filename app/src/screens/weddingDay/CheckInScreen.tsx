@@ -51,7 +51,7 @@ function Door({ eventId, picker }: { eventId: string; picker: ReactNode }) {
   );
 }
 
-export function CheckInScreen() {
+export default function CheckInScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const query = useEvents();

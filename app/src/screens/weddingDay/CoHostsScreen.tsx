@@ -70,7 +70,7 @@ function Hosts({ hosts }: { hosts: HostMember[] }) {
   );
 }
 
-export function CoHostsScreen() {
+export default function CoHostsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('coHosts.title')} subtitle={t('coHosts.intro')}>

@@ -42,7 +42,7 @@ function LineupEditor({ eventId, picker, onEdit }: EditorProps) {
   );
 }
 
-export function LineupScreen({ navigation, route }: ScreenProps<'Lineup'>) {
+export default function LineupScreen({ navigation, route }: ScreenProps<'Lineup'>) {
   const { t } = useTranslation();
   const events = useEvents();
   const sangeets = events.data?.filter(({ type }) => type === 'sangeet') ?? [];

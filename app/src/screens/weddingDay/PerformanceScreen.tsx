@@ -57,7 +57,7 @@ function PerformanceForm({ eventId, item, onDone }: FormProps) {
   );
 }
 
-export function PerformanceScreen({ navigation, route }: ScreenProps<'Performance'>) {
+export default function PerformanceScreen({ navigation, route }: ScreenProps<'Performance'>) {
   const { t } = useTranslation();
   const { eventId, itemId } = route.params;
   const lineup = useLineup(eventId);

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { buzz } from '../../services/haptics';
 import { openInvite } from '../../store/inviteLink';
 
-export function ScanInviteScreen({ navigation }: ScreenProps<'ScanInvite'>) {
+export default function ScanInviteScreen({ navigation }: ScreenProps<'ScanInvite'>) {
   const { t } = useTranslation();
   const [sawOtherQr, setSawOtherQr] = useState(false);
   const { onSighting } = useScanOnce((text) => {

@@ -37,7 +37,7 @@ function QueuedSong({ song }: { song: SongRequest }) {
   );
 }
 
-export function SongQueueScreen() {
+export default function SongQueueScreen() {
   const { t } = useTranslation();
   const songs = useSongRequests();
   const open = songs.data?.filter(isOpen);

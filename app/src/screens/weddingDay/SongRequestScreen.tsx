@@ -38,7 +38,7 @@ function RequestForm() {
   );
 }
 
-export function SongRequestScreen() {
+export default function SongRequestScreen() {
   const { t } = useTranslation();
   const songs = useSongRequests();
   return (

@@ -11,10 +11,14 @@ export type WeddingDayParams = {
 };
 
 export const weddingDayRoutes: RouteTable<WeddingDayParams> = {
-  ScanInvite: { for: 'anyone', path: 'scan-invite', screen: deferred('ScanInviteScreen') },
-  SongRequest: { for: 'guest', path: 'songs', screen: deferred('SongRequestScreen') },
-  SongQueue: { for: 'host', path: 'song-queue', screen: deferred('SongQueueScreen') },
-  Lineup: { for: 'host', path: 'lineup', screen: deferred('LineupScreen') },
-  Performance: { for: 'host', path: 'lineup/:eventId/performance', screen: deferred('PerformanceScreen') },
-  CoHosts: { for: 'host', path: 'co-hosts', screen: deferred('CoHostsScreen') },
+  ScanInvite: { for: 'anyone', path: 'scan-invite', screen: deferred(() => import('./ScanInviteScreen')) },
+  SongRequest: { for: 'guest', path: 'songs', screen: deferred(() => import('./SongRequestScreen')) },
+  SongQueue: { for: 'host', path: 'song-queue', screen: deferred(() => import('./SongQueueScreen')) },
+  Lineup: { for: 'host', path: 'lineup', screen: deferred(() => import('./LineupScreen')) },
+  Performance: {
+    for: 'host',
+    path: 'lineup/:eventId/performance',
+    screen: deferred(() => import('./PerformanceScreen')),
+  },
+  CoHosts: { for: 'host', path: 'co-hosts', screen: deferred(() => import('./CoHostsScreen')) },
 };

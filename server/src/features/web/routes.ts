@@ -9,8 +9,8 @@ import { invitePage } from './invite-page';
 import { findWeddingBySlug } from './queries';
 
 /** Their names hold a hash of their content. */
-const buildFolders = ['_expo', 'assets', 'fonts'];
-const namedFiles = ['favicon.ico', 'link-preview.jpg', 'service-worker.js'];
+const buildFolders = ['assets', 'fonts'];
+const namedFiles = ['link-preview.jpg', 'service-worker.js'];
 
 function sendPage(html: string, request: FastifyRequest, reply: FastifyReply) {
   // The service worker tells our page from a Wi-Fi login page by x-app-page.

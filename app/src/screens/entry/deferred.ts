@@ -1,1 +1,0 @@
-export { HostSignInScreen } from './HostSignInScreen';

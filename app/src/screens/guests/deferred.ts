@@ -1,4 +1,0 @@
-export { GuestsScreen } from './GuestsScreen';
-export { GuestDetailScreen } from './GuestDetailScreen';
-export { GuestEditorScreen } from './GuestEditorScreen';
-export { EventGuestsScreen } from './EventGuestsScreen';

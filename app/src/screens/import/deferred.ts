@@ -1,2 +1,0 @@
-export { ImportGuestsScreen } from './ImportGuestsScreen';
-export { ExportGuestsScreen } from './ExportGuestsScreen';

@@ -1,3 +1,0 @@
-export { SendInviteScreen } from './SendInviteScreen';
-export { SendQueueScreen } from './SendQueueScreen';
-export { CardDesignScreen } from './CardDesignScreen';

@@ -1,1 +1,0 @@
-export { AnnounceScreen } from './AnnounceScreen';
