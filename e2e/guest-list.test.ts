@@ -78,6 +78,9 @@ test('search, chips and the sheet narrow the list, and the filter outlives a res
   await expectRows(page, ['Farhan Qureshi', 'Neil Fernandes']);
   await sees(page, '2 of 2 invites sent');
   await choose(page, 'checkbox', 'All');
+  await button(page.getByTestId('invite-progress'), /^Replied: /).click();
+  await sees(page, /^\d shown · Replied$/);
+  await choose(page, 'checkbox', 'All');
 
   await button(page, 'Filters').click();
   const sheet = page.getByRole('dialog');

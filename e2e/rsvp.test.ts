@@ -147,7 +147,7 @@ test('meals carry over to the next answer, and the last answer is celebrated', a
   await looksRight(page, 'schedule-meals');
 
   await answer(card(page, 'Pheras'), 'Attending').tap();
-  await sees(card(page, 'Pheras'), '2 Vegetarian · 1 Jain');
+  await sees(card(page, 'Pheras'), '2 Vegetarian, 1 Jain');
   await sees(page, "You've answered everything");
   expect((await tallyOf(host, pheras))?.meals).toMatchObject({ vegetarian: 2, jain: 1 });
   const petal = page.getByTestId('petals').locator('div').last();

@@ -37,6 +37,15 @@ const compileWhileDownloading: Plugin = {
   },
 };
 
+/** Expo's modules count on a global that these two files set up, though their packages don't say so. */
+const keepExpoGlobal: Plugin = {
+  name: 'expo-global',
+  transform: {
+    filter: { id: /(expo\/src\/Expo|expo-modules-core\/src\/index)\.ts$/ },
+    handler: () => ({ moduleSideEffects: true }),
+  },
+};
+
 const replaceFile = (id: RegExp, source: string): Plugin => ({
   name: `replace ${id.source}`,
   load: { filter: { id }, handler: () => source },
@@ -51,6 +60,7 @@ export async function bundleApp(outDir: string, sourcemap: boolean): Promise<voi
     plugins: [
       worklets,
       compileWhileDownloading,
+      keepExpoGlobal,
       replaceFile(/glyphmaps\/Ionicons\.json$/, JSON.stringify(await iconsInUse())),
       // Metro's chunk loader, and native screens, which React Navigation never uses in a browser.
       replaceFile(/expo\/src\/Expo\.fx\.web\.tsx$|react-native-screens\/lib\/module\/index\.js$/, 'export {}'),

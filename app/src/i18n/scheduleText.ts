@@ -19,9 +19,11 @@ export const describeAnswer = (answer: Pick<Answer, 'status' | 'headcount'> | nu
     answer?.headcount ? t('common.people', { count: answer.headcount }) : undefined,
   );
 
-/** "2 Vegetarian · 1 Jain". */
-export const describeMeals = (meals: Meals, choices: MealChoice[], language: Language): string =>
-  dotted(...choices.map((choice) => Boolean(meals[choice.id]) && `${meals[choice.id]} ${mealName(choice, language)}`));
+/** "2 Vegetarian, 1 Jain", or nothing. */
+export const describeMeals = (meals: Meals | undefined, choices: readonly MealChoice[], language: Language): string =>
+  choices
+    .flatMap((choice) => (meals?.[choice.id] ? `${meals[choice.id]} ${mealName(choice, language)}` : []))
+    .join(', ');
 
 export const describePlace = ({ venue, address }: TimeAndPlace): string => [venue, address].filter(Boolean).join(', ');
 

@@ -9,6 +9,7 @@ import { useInvitationChange } from '../../hooks/useInvitationChange';
 import { useLanguage } from '../../i18n';
 import { formatMoment } from '../../i18n/dates';
 import { eventName } from '../../i18n/names';
+import { describeMeals } from '../../i18n/scheduleText';
 import { useSession } from '../../store/session';
 import { palette } from '../../theme/tokens';
 import { answerFor, checkInFor, rsvpFor } from '../../utils/filterGuests';
@@ -18,7 +19,7 @@ import { Icon } from '../ui/Icon';
 import { EventDisc } from '../ui/IconDisc';
 import { Txt } from '../ui/Txt';
 import { answerIcons, Fact } from './GuestMarks';
-import { answerLine, mealsLine } from './guestText';
+import { answerLine } from './guestText';
 import { RecordAnswerSheet } from './RecordAnswerSheet';
 
 function Recorded({ rsvp: { recordedByHost, recordedBy, updatedAt } }: { rsvp: TrackedRsvp }) {
@@ -47,7 +48,7 @@ export function GuestEventCard({ guest, event }: { guest: Guest; event: WeddingE
   const invited = guest.eventIds.includes(event.id);
   const rsvp = rsvpFor(guest, event.id);
   const checkIn = checkInFor(guest, event.id);
-  const meals = event.mealsOn && mealsLine(rsvp?.meals, mealChoices, language);
+  const meals = event.mealsOn && describeMeals(rsvp?.meals, mealChoices, language);
   const labelled = (label: string) => ({ label, spokenLabel: `${label}: ${name}` });
 
   return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { Guest } from '@wedding/contract/schemas/guests';
 import { useNow } from '../../hooks/useNow';
-import type { GuestFilter } from '../../store/guestFilter';
+import { setGuestFilter, type GuestFilter } from '../../store/guestFilter';
 import { filterGuests } from '../../utils/filterGuests';
 import { dueInvitation, dueReminder, newRound, type Purpose } from '../../utils/sendQueue';
 import { InviteProgress } from '../host/InviteProgress';
@@ -59,7 +59,11 @@ export function SendingProgress({ guests, shown, events, filter, brief }: Props)
     );
   }
   return (
-    <InviteProgress counts={counts} onSendNext={unsent > 0 ? walk('invite') : undefined}>
+    <InviteProgress
+      counts={counts}
+      onSendNext={unsent > 0 ? walk('invite') : undefined}
+      onPickStatus={(inviteStatus) => setGuestFilter({ side, eventId, inviteStatus })}
+    >
       {remind && (
         <View className="-mx-4 -mb-2 flex-row flex-wrap items-center justify-between border-t border-line pl-4 pr-1">
           <Txt variant="secondary" className="max-w-full py-1">

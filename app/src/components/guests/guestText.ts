@@ -2,10 +2,9 @@ import { t } from 'i18next';
 import type { Language } from '@wedding/contract/choices';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
 import type { Guest } from '@wedding/contract/schemas/guests';
-import type { Meals } from '@wedding/contract/schemas/rsvps';
 import type { MealChoice } from '@wedding/contract/schemas/weddings';
-import { eventName, mealName } from '../../i18n/names';
-import { describeAnswer } from '../../i18n/scheduleText';
+import { eventName } from '../../i18n/names';
+import { describeAnswer, describeMeals } from '../../i18n/scheduleText';
 import type { GuestFilter } from '../../store/guestFilter';
 import { rsvpFor } from '../../utils/filterGuests';
 
@@ -21,12 +20,6 @@ export const partyLine = ({ side, partySizeMax }: Guest): string =>
 
 export const answerLine = (guest: Guest, eventId: string): string => describeAnswer(rsvpFor(guest, eventId));
 
-/** "2 Vegetarian, 1 Jain", or nothing. */
-export const mealsLine = (meals: Meals | undefined, choices: readonly MealChoice[], language: Language): string =>
-  choices
-    .flatMap((choice) => (meals?.[choice.id] ? `${meals[choice.id]} ${mealName(choice, language)}` : []))
-    .join(', ');
-
 /** Names the events only where their meals differ. */
 export function mealsSummary(
   guest: Guest,
@@ -36,7 +29,7 @@ export function mealsSummary(
 ): string {
   const served = events
     .filter(({ mealsOn }) => mealsOn)
-    .map((event) => ({ event, line: mealsLine(rsvpFor(guest, event.id)?.meals, choices, language) }))
+    .map((event) => ({ event, line: describeMeals(rsvpFor(guest, event.id)?.meals, choices, language) }))
     .filter(({ line }) => line);
   return served.every(({ line }) => line === served[0]?.line)
     ? (served[0]?.line ?? '')
