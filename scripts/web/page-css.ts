@@ -15,6 +15,12 @@ const backgroundTabs = `
 [aria-hidden="true"] [role="main"] { content-visibility: hidden }
 [role="main"] { pointer-events: auto }`;
 
+// React Navigation takes a covered screen out of the layout, and Back would have to lay it all out again.
+const coveredScreens = `
+@supports (content-visibility: hidden) {
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden }
+}`;
+
 const firstPaint = `
 #first-paint {
   position: fixed; inset: 0; z-index: 1; display: grid; place-content: center; gap: 12px; padding: 24px;
@@ -26,4 +32,4 @@ const firstPaint = `
 }
 #first-paint small { margin-top: 32px; font-size: 0.875rem; color: ${palette.muted} }`;
 
-export const pageCss = page + capture + backgroundTabs + firstPaint;
+export const pageCss = page + capture + backgroundTabs + coveredScreens + firstPaint;

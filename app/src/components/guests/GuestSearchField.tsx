@@ -12,8 +12,12 @@ export function GuestSearchField({ search, onSearch }: { search: string; onSearc
   });
   useEffect(() => {
     if (typed === null) return;
-    const timer = setTimeout(() => settle(typed));
-    return () => clearTimeout(timer);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => settle(typed))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [typed]);
   return <SearchField label={t('guestFilter.search')} value={typed ?? search} onChangeText={setTyped} />;
 }

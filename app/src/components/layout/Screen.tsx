@@ -34,8 +34,8 @@ export function Screen({ children, left, right, footer, list, wide, onRefresh, s
   const isPushed = !useContext(BottomTabBarHeightContext);
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
-  // A tapped tab shows its title at once, and draws the rest without holding up the next tap.
-  const content = useDeferredValue(true, isPushed || isFirst) && children;
+  // A screen that a tap opens shows its title at once, and draws the rest without holding up the next tap.
+  const content = useDeferredValue(true, isFirst) && children;
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-column'}`;
 
   const refresh = () => {
