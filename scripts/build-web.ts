@@ -32,7 +32,7 @@ async function compress(url: string) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-await bundleApp(webDir, process.argv.includes('--source-maps'));
+await bundleApp(webDir);
 await inlineStyles(await writeFonts(webDir));
 await linkPreview().jpeg({ quality: 85 }).toFile(join(webDir, 'link-preview.jpg'));
 await build({

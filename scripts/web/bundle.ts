@@ -12,14 +12,13 @@ const worklets: Plugin = {
   transform: {
     filter: { id: /node_modules\/(react-native-|@gorhom\/).*\.js$/, code: /worklet|useAnimated|useDerivedValue/ },
     async handler(source, filename) {
-      const { code, map } = (await transformAsync(source, {
+      const result = await transformAsync(source, {
         filename,
         configFile: false,
-        sourceMaps: true,
         parserOpts: { plugins: ['jsx'] },
         plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true, substituteWebPlatformChecks: true }]],
-      }))!;
-      return { code: code!, map };
+      });
+      return result?.code;
     },
   },
 };
@@ -52,7 +51,7 @@ const replaceFile = (id: RegExp, source: string): Plugin => ({
 });
 
 /** Bundles the app for browsers. Phones get theirs from Metro, which can neither drop unused code nor split it finely. */
-export async function bundleApp(outDir: string, sourcemap: boolean): Promise<void> {
+export async function bundleApp(outDir: string): Promise<void> {
   await build({
     root: 'app',
     configFile: false,
@@ -84,8 +83,6 @@ export async function bundleApp(outDir: string, sourcemap: boolean): Promise<voi
       emptyOutDir: true,
       target: ['chrome97', 'safari15.4', 'firefox104'],
       cssCodeSplit: false,
-      sourcemap,
-      minify: !process.env.RAW,
       chunkSizeWarningLimit: 1100,
       rolldownOptions: {
         moduleTypes: { '.js': 'jsx' },

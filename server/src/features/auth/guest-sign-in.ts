@@ -49,7 +49,7 @@ export async function enterInviteCode({ db, clock, live }: Context, { typed, add
       .executeTakeFirst();
     if (!guest) return new Refusal('invite_revoked');
 
-    live.send(tx, guest.weddingId, { hosts: true }, { type: 'guests.changed', data: { guestIds: [guest.id] } });
+    live.guestProgressed(tx, guest.weddingId, guest.id);
     return { guest, token: await openSession(tx, { guestId: guest.id, inviteCode: code }, now) };
   });
 }
