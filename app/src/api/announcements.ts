@@ -1,9 +1,11 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { Announcement, NewAnnouncement } from '@wedding/contract/schemas/announcements';
 import { create, readAll, send } from './client';
+import { redrawOnResultOnly } from './queryClient';
 import { useRefreshAfter } from './refreshAfter';
 
 const announcementsQuery = queryOptions({
+  ...redrawOnResultOnly,
   queryKey: ['announcements'],
   queryFn: ({ signal }) => readAll<Announcement>('/announcements', { signal }),
   meta: { saved: true, refreshOn: ['announcement.new', 'announcement.deleted', 'wedding.changed'] },

@@ -5,6 +5,7 @@ import type { Guest } from '@wedding/contract/schemas/guests';
 import { batched } from '../utils/batched';
 import { nameKey } from '../utils/guestSearch';
 import { readAll } from './client';
+import { redrawOnResultOnly } from './queryClient';
 
 function byName(a: Guest, b: Guest): number {
   const [first, second] = [nameKey(a), nameKey(b)];
@@ -13,6 +14,7 @@ function byName(a: Guest, b: Guest): number {
 
 /** Not saved on the device: it is large, and holds every invite code. */
 export const guestsQuery = queryOptions({
+  ...redrawOnResultOnly,
   queryKey: ['guests'],
   queryFn: async ({ signal }) => (await readAll<Guest>('/guests', { signal })).sort(byName),
   staleTime: 5 * 60_000,

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryObserverOptions } from '@tanstack/react-query';
 import type { LiveType } from '@wedding/contract/live';
 import { isPassingFailure } from './failure';
 
@@ -13,6 +13,11 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** For a query whose readers are costly to redraw, and use nothing but its `data`, `error` and `refetch`. */
+export const redrawOnResultOnly: Pick<QueryObserverOptions, 'notifyOnChangeProps'> = {
+  notifyOnChangeProps: ['data', 'error'],
+};
+
 const retryEveryMs = 8000;
 
 export function createClient(): QueryClient {
@@ -24,6 +29,8 @@ export function createClient(): QueryClient {
         staleTime: 30_000,
         gcTime: Infinity,
         retry: false,
+        // By default a screen hears only of what it has read so far, and its content is drawn a moment after it.
+        notifyOnChangeProps: 'all',
         refetchOnReconnect: 'always',
         refetchInterval: (query) => isPassingFailure(query.state.error) && retryEveryMs,
       },

@@ -4,6 +4,7 @@ import type { GuestView } from '@wedding/contract/schemas/sessions';
 import type { HostedWedding, Wedding } from '@wedding/contract/schemas/weddings';
 import { useSession } from '../store/session';
 import { read, readAll } from './client';
+import { redrawOnResultOnly } from './queryClient';
 
 export interface ClockedGuestView extends GuestView {
   /** How far the server's clock is ahead of this phone's. */
@@ -18,6 +19,7 @@ export const withClock = ({ wedding, guest, serverTime }: GuestView): ClockedGue
 });
 
 export const guestViewQuery = queryOptions({
+  ...redrawOnResultOnly,
   queryKey: ['me'],
   queryFn: async ({ signal }) => withClock(await read<GuestView>('/me', { signal })),
   meta: { saved: true, refreshOn: ['wedding.changed', 'invite.changed'] },
@@ -30,6 +32,7 @@ export function useGuestView() {
 }
 
 export const hostedWeddingsQuery = queryOptions({
+  ...redrawOnResultOnly,
   queryKey: ['weddings'],
   queryFn: ({ signal }) => readAll<HostedWedding>('/weddings', { signal }),
   meta: { saved: true, refreshOn: ['wedding.changed'] },
@@ -52,6 +55,7 @@ export function useWedding(): Wedding | undefined {
 }
 
 export const eventsQuery = queryOptions({
+  ...redrawOnResultOnly,
   queryKey: ['events'],
   queryFn: ({ signal }) => readAll<WeddingEvent>('/events', { signal }),
   meta: { saved: true, refreshOn: ['events.changed', 'invite.changed', 'wedding.changed'] },

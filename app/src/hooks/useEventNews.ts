@@ -1,6 +1,7 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { WeddingEvent } from '@wedding/contract/schemas/events';
+import { redrawOnResultOnly } from '../api/queryClient';
 import { asSeen, moveOf, withUnmetEvents, type SeenEvents } from '../utils/eventNews';
 import { awaitsReply, phaseOf } from '../utils/guestSchedule';
 import type { GuestSchedule } from './useGuestSchedule';
@@ -11,7 +12,12 @@ const queryKey = ['seenEvents'];
 /** What has moved or been added since this phone last showed it. */
 export function useEventNews({ events, now }: GuestSchedule) {
   const client = useQueryClient();
-  const seen = useQuery<SeenEvents>({ queryKey, queryFn: skipToken, meta: { saved: true } }).data;
+  const seen = useQuery<SeenEvents>({
+    ...redrawOnResultOnly,
+    queryKey,
+    queryFn: skipToken,
+    meta: { saved: true },
+  }).data;
 
   useEffect(() => {
     client.setQueryData<SeenEvents>(queryKey, (before) => withUnmetEvents(before, events));

@@ -8,7 +8,11 @@ import { openWedding, useIdentity, useSession } from '../store/session';
 export function useLeaveLostWedding(): void {
   const identity = useIdentity();
   const weddingId = useSession(({ role, host }) => (role === 'host' ? host?.weddingId : null));
-  const { data, isFetchedAfterMount, isSuccess } = useQuery({ ...hostedWeddingsQuery, enabled: Boolean(weddingId) });
+  const { data, isFetchedAfterMount, isSuccess } = useQuery({
+    ...hostedWeddingsQuery,
+    enabled: Boolean(weddingId),
+    notifyOnChangeProps: 'all',
+  });
 
   useEffect(() => {
     if (!identity || !weddingId || !isSuccess || !isFetchedAfterMount || data.some(({ id }) => id === weddingId))
