@@ -27,7 +27,7 @@ async function compress(url: string) {
   const file = join(webDir, url);
   const bytes = await readFile(file);
   // The best setting is slow, and only the first download needs it.
-  const params = { [constants.BROTLI_PARAM_QUALITY]: url.includes('/index-') ? 11 : 9 };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: /\/(index|first)-/.test(url) ? 11 : 9 };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }

@@ -15,8 +15,8 @@ async function headStart(client: QueryClient): Promise<void> {
   if (useSession.getState().role !== 'guest' || client.getQueryState(eventsQuery.queryKey)) return;
   void client.prefetchQuery(guestViewQuery);
   void client.prefetchQuery(eventsQuery);
-  // Lets the requests leave.
-  await new Promise((resolve) => setTimeout(resolve));
+  // A browser sends each request in a task of its own, and drawing would hold them back.
+  await new Promise((resolve) => setTimeout(resolve, 15));
 }
 
 /** Returns the function that closes it. */
